@@ -1,0 +1,2 @@
+export const LANGUAGES = ['ja', 'en'];
+export const DEFAULT_LANGUAGE = 'ja';
