@@ -1,0 +1,17 @@
+import { boolean, shape } from '../../platform/schemas.js';
+
+const check = summary => ({
+  config: { access: 'public' },
+  schema: { summary, response: { 200: shape({ ok: boolean }) } },
+});
+
+export const health = {
+  routes: (app, { db }) => {
+    app.get('/health', check('Ready: the database answers'), () =>
+      db.one('SELECT true AS ok'),
+    );
+    app.get('/health/live', check('The process is running'), async () => ({
+      ok: true,
+    }));
+  },
+};

@@ -1,0 +1,36 @@
+import { DAY } from '@genchi/domain/time';
+import { announceChange } from '../../platform/live.js';
+import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
+import { presentNotice } from './wording.js';
+
+const NOTICE_RETENTION = 90 * DAY;
+
+export const listNotices = async (services, user, cursor) => {
+  const [before] = readCursor(cursor, ['bigint']);
+  const rows = await services.db.all(
+    `SELECT id, kind, details, created_at, read_at,
+       (SELECT count(*) FROM notices WHERE user_id = $1 AND read_at IS NULL) AS unread_count
+     FROM notices WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT ${PAGE_SIZE + 1}`,
+    [user.id, before ?? Number.MAX_SAFE_INTEGER],
+  );
+  const { items, nextCursor } = toPage(rows, notice => [notice.id]);
+  return {
+    items: items.map(notice => presentNotice(services, notice, user.language)),
+    nextCursor,
+    unreadCount: rows[0]?.unreadCount ?? 0,
+  };
+};
+
+/** Stops at the newest notice that the member saw, so that one arriving meanwhile stays unread. */
+export const markNoticesRead = async (services, userId, upToId) => {
+  await services.db.run(
+    'UPDATE notices SET read_at = $3 WHERE user_id = $1 AND id <= $2 AND read_at IS NULL',
+    [userId, upToId, services.clock.now()],
+  );
+  announceChange(services, [userId], ['notices']);
+};
+
+export const purgeNotices = ({ db, clock }) =>
+  db.run('DELETE FROM notices WHERE created_at < $1', [
+    new Date(clock.now() - NOTICE_RETENTION),
+  ]);

@@ -1,0 +1,17 @@
+-- Up Migration
+
+CREATE TABLE events (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  title text NOT NULL,
+  artist_names text[] NOT NULL,
+  keywords text[] NOT NULL DEFAULT '{}',
+  category text NOT NULL
+    CHECK (category IN ('concert', 'festival', 'fan_activity', 'entertainment')),
+  venue_name text NOT NULL,
+  area text NOT NULL,
+  starts_at timestamptz(3) NOT NULL,
+  ends_at timestamptz(3) NOT NULL CHECK (ends_at > starts_at),
+  cancelled_at timestamptz(3),
+  created_by uuid NOT NULL REFERENCES users,
+  created_at timestamptz(3) NOT NULL
+);

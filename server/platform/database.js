@@ -1,0 +1,105 @@
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 12_000;
+const LOCK_TIMEOUT_MS = 5000;
+const SILENCE_TIMEOUT_MS = 30_000;
+
+// A calendar date has no time zone; pg would otherwise give it the process's.
+pg.types.setTypeParser(pg.types.builtins.DATE, day => day);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export const createPool = (databaseUrl, { size, log }) => {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    query_timeout: SILENCE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: SILENCE_TIMEOUT_MS,
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  const warn = err => log.warn({ err }, 'database connection lost');
+  pool.on('error', warn);
+  pool.on('connect', client => client.on('error', warn));
+  return pool;
+};
+
+const camelCase = name =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+// Each distinct SQL text is prepared once per connection, so values never go into the text.
+const statements = new Map();
+
+const statementFor = text => {
+  if (!statements.has(text)) {
+    statements.set(text, { name: `genchi_${statements.size}`, keys: null });
+  }
+  return statements.get(text);
+};
+
+const queriesOn = connection => {
+  const all = async (text, values) => {
+    const statement = statementFor(text);
+    const { rows, fields } = await connection.query({
+      name: statement.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    statement.keys ??= fields.map(field => camelCase(field.name));
+    return rows.map(cells => {
+      const row = {};
+      statement.keys.forEach((key, column) => {
+        row[key] = cells[column];
+      });
+      return row;
+    });
+  };
+  return {
+    /** Every row, with camelCase keys. */
+    all,
+    /** The first row, or undefined. */
+    one: async (text, values) => (await all(text, values))[0],
+    /** How many rows the statement changed. */
+    run: async (text, values) =>
+      (await connection.query({ name: statementFor(text).name, text, values }))
+        .rowCount,
+  };
+};
+
+export const createDatabase = pool => ({
+  ...queriesOn(pool),
+  afterCommit: effect => effect(),
+  pool,
+});
+
+/**
+ * Runs `work` with services whose `db` is one transaction, joining the caller's if there is one.
+ * Mail and payments are left out, so that nothing slow runs while locks are held.
+ */
+export const inTransaction = async (services, work) => {
+  if (!services.db.pool) {
+    return work(services);
+  }
+  const { db, mailer, payments, ...rest } = services;
+  const client = await db.pool.connect();
+  const effects = [];
+  let result;
+  try {
+    await client.query('BEGIN');
+    result = await work({
+      ...rest,
+      db: { ...queriesOn(client), afterCommit: effect => effects.push(effect) },
+    });
+    await client.query('COMMIT');
+    client.release();
+  } catch (error) {
+    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    throw error;
+  }
+  effects.forEach(effect => effect());
+  return result;
+};

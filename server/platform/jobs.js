@@ -1,0 +1,116 @@
+import { Logger, parseCronItems, run } from 'graphile-worker';
+import { createPool } from './database.js';
+
+const CONCURRENT_JOBS = 10;
+const QUEUE_CONNECTIONS = CONCURRENT_JOBS;
+const EVERY_MINUTE = '* * * * *';
+const EVERY_HOUR = '17 * * * *';
+
+/**
+ * Adds one durable job per payload. Inside a transaction they commit or roll back with it.
+ * `keyOf` names a job, so that adding it again replaces the waiting one. Lower priorities run first.
+ */
+export const addJobs = ({ db }, task, payloads, { keyOf, priority = 0 } = {}) =>
+  db.run(
+    `SELECT FROM graphile_worker.add_jobs(ARRAY(
+       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1::json)))`,
+    [
+      JSON.stringify(
+        payloads.map(payload => ({
+          identifier: task,
+          payload,
+          priority,
+          job_key: keyOf?.(payload),
+        })),
+      ),
+    ],
+  );
+
+// The queue would otherwise keep a killed process's jobs locked for four hours.
+const freeAbandonedJobs = ({ db }) =>
+  db.run(
+    `SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+     FROM graphile_worker.jobs WHERE locked_at < now() - interval '5 minutes'`,
+  );
+
+// One failing step must not hold up the deadlines behind it.
+const runEach = async (services, steps) => {
+  const failures = [];
+  for (const step of steps) {
+    await step(services).catch(error => failures.push(error));
+  }
+  if (failures.length > 0) {
+    throw failures[0];
+  }
+};
+
+/** Handles every deadline that the clock has passed. */
+export const sweep = (services, features) =>
+  runEach(services, [
+    freeAbandonedJobs,
+    ...features.flatMap(feature => feature.sweeps ?? []),
+  ]);
+
+/** Deletes whatever has outlived its retention. */
+export const purge = (services, features) =>
+  runEach(
+    services,
+    features.flatMap(feature => feature.purges ?? []),
+  );
+
+const queueLogger = log =>
+  new Logger(() => (level, message, meta) => {
+    if (level === 'error' || level === 'warning') {
+      log.warn(
+        {
+          err: meta?.error ?? new Error(message),
+          task: meta?.job?.task_identifier,
+        },
+        'job failed',
+      );
+    }
+  });
+
+/** Starts this process's share of the job queue, and returns what stops it. */
+export const startJobs = async (services, features) => {
+  const { settings, log } = services;
+  const merged = (part, own) =>
+    Object.entries(
+      Object.assign(own, ...features.map(feature => feature[part])),
+    );
+  const tasks = merged('tasks', {
+    sweep: () => sweep(services, features),
+    purge: () => purge(services, features),
+  });
+  const schedule = merged('schedule', {
+    sweep: EVERY_MINUTE,
+    purge: EVERY_HOUR,
+  });
+
+  const pgPool = createPool(settings.databaseUrl, {
+    size: QUEUE_CONNECTIONS,
+    log,
+  });
+  const runner = await run({
+    pgPool,
+    concurrency: CONCURRENT_JOBS,
+    noHandleSignals: true,
+    logger: queueLogger(log),
+    taskList: Object.fromEntries(
+      tasks.map(([name, task]) => [name, payload => task(services, payload)]),
+    ),
+    parsedCronItems: parseCronItems(
+      schedule.map(([task, match]) => ({
+        task,
+        match,
+        options: { jobKey: task, backfillPeriod: 0 },
+      })),
+    ),
+  });
+  await addJobs(services, 'sweep', [{}], { keyOf: () => 'sweep' });
+
+  return async () => {
+    await runner.stop();
+    await pgPool.end();
+  };
+};
