@@ -1,1 +1,3 @@
-export const cards = {};
+import { routes } from './routes.js';
+
+export const cards = { routes };
