@@ -15,3 +15,11 @@ CREATE TABLE events (
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL
 );
+
+-- Every title, place and start that a listing has had, so that importing a file again
+-- adds nothing even after one of its listings was corrected or cancelled.
+CREATE TABLE listing_keys (
+  key text NOT NULL,
+  event_id uuid NOT NULL REFERENCES events,
+  PRIMARY KEY (key, event_id)
+);

@@ -1,1 +1,3 @@
-export const listings = {};
+import { routes } from './routes.js';
+
+export const listings = { routes };

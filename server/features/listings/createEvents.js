@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { eventInput } from '@genchi/domain/events';
+import { parseInput } from '@genchi/domain/fields';
+import { inTransaction } from '../../platform/database.js';
+import { rememberKeys } from './listingKeys.js';
+
+/** Stores listings that have already passed `eventInput`, and gives them back in order. */
+export const insertEvents = async (tx, operatorId, listings) => {
+  const createdAt = tx.clock.now();
+  const events = listings.map(listing => ({
+    ...listing,
+    id: randomUUID(),
+    cancelledAt: null,
+    createdBy: operatorId,
+    createdAt,
+  }));
+  await tx.db.run(
+    `INSERT INTO events (id, title, artist_names, keywords, category, venue_name, area,
+       starts_at, ends_at, created_by, created_at)
+     SELECT *, $2::uuid, $3::timestamptz FROM json_to_recordset($1) AS listing (
+       id uuid, title text, "artistNames" text[], keywords text[], category text,
+       "venueName" text, area text, "startsAt" timestamptz, "endsAt" timestamptz)`,
+    [JSON.stringify(events), operatorId, createdAt],
+  );
+  await rememberKeys(tx, events);
+  return events;
+};
+
+export const createEvents = (services, operatorId, inputs) =>
+  inTransaction(services, tx =>
+    insertEvents(
+      tx,
+      operatorId,
+      inputs.map(input => parseInput(eventInput, input)),
+    ),
+  );
