@@ -1,1 +1,22 @@
-export const DISCOVERY_ERRORS = {};
+export const DISCOVERY_ERRORS = {
+  dates_out_of_order: {
+    status: 400,
+    en: "The last day can't be before the first.",
+    ja: '終了日は開始日以降の日付を選んでください。',
+  },
+  too_many_requests_open: {
+    status: 409,
+    en: "You have {{max}} requests waiting. We'll get to those first.",
+    ja: '確認待ちのリクエストが{{max}}件あります。結果のお知らせをお待ちください。',
+  },
+  request_closed: {
+    status: 409,
+    en: 'This request has already been handled.',
+    ja: 'このリクエストはすでに対応済みです。',
+  },
+  watch_closed: {
+    status: 409,
+    en: 'No more groups can start for this event.',
+    ja: 'このイベントのグループ募集は終了しました。',
+  },
+};

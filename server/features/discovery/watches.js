@@ -1,0 +1,72 @@
+import { Refusal } from '@genchi/domain/errors';
+import { inTransaction } from '../../platform/database.js';
+import { addJobs } from '../../platform/jobs.js';
+import { announceChange } from '../../platform/live.js';
+import { eventDetails, NEWS_PRIORITY, tellMembers } from './tellMembers.js';
+
+export const watchEvent = async ({ db, clock }, userId, eventId) => {
+  const event = await db.one(
+    'SELECT starts_at, cancelled_at FROM events WHERE id = $1',
+    [eventId],
+  );
+  if (!event) {
+    throw new Refusal('not_found');
+  }
+  if (event.cancelledAt || event.startsAt <= clock.now()) {
+    throw new Refusal('watch_closed');
+  }
+  await db.run(
+    'INSERT INTO event_watches (event_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [eventId, userId],
+  );
+};
+
+export const unwatchEvent = ({ db }, userId, eventId) =>
+  db.run('DELETE FROM event_watches WHERE event_id = $1 AND user_id = $2', [
+    eventId,
+    userId,
+  ]);
+
+/** Has the event's watchers told of a group, once its starter has a seat. */
+export const announceNewGroup = (services, groupId) =>
+  addJobs(services, 'tell_watchers', [{ groupId }], {
+    priority: NEWS_PRIORITY,
+  });
+
+/**
+ * A watch is used up by one notice, and waits on if a block hides the group.
+ * The notice leads to the event, so that a later block leaves no link to a hidden group.
+ */
+export const tellWatchers = (services, { groupId }) =>
+  inTransaction(services, async tx => {
+    const event = await tx.db.one(
+      `WITH used AS (
+         DELETE FROM event_watches watch USING groups
+         WHERE groups.id = $1 AND groups.status IN ('open', 'confirmed') AND watch.event_id = groups.event_id
+           AND NOT EXISTS (SELECT FROM hidden_groups WHERE viewer_id = watch.user_id AND group_id = $1)
+         RETURNING watch.*)
+       SELECT events.id, title, venue_name, starts_at, array_agg(used.user_id) AS watcher_ids
+       FROM used JOIN events ON events.id = used.event_id
+       WHERE NOT EXISTS (
+         SELECT FROM memberships
+         WHERE user_id = used.user_id AND event_id = used.event_id AND state = 'joined')
+       GROUP BY events.id`,
+      [groupId],
+    );
+    if (event) {
+      await tellMembers(
+        tx,
+        event.watcherIds,
+        'watched_group_started',
+        eventDetails(event),
+      );
+      announceChange(tx, event.watcherIds, ['event']);
+    }
+  });
+
+export const purgeLapsedWatches = ({ db, clock }) =>
+  db.run(
+    `DELETE FROM event_watches USING events
+     WHERE events.id = event_id AND (starts_at < $1 OR cancelled_at IS NOT NULL)`,
+    [clock.now()],
+  );
