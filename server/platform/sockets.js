@@ -9,6 +9,29 @@ import { toRefusal } from './refusals.js';
 const ADAPTER_CONNECTIONS = 4;
 const MAX_PACKET_BYTES = 64 * 1024;
 
+const emitHere = (io, payload, audiences) => {
+  const served = [];
+  for (const { event, rooms } of audiences) {
+    io.local.to(rooms).except(served).emit(event, payload);
+    served.push(...rooms);
+  }
+};
+
+/**
+ * Sends a payload to each socket once, as the `event` of the first audience whose `rooms` hold it.
+ * Unlike a broadcast, it serves this process's sockets without waiting for PostgreSQL to tell the others.
+ */
+export const emitAtOnce = ({ db, io }, payload, audiences) => {
+  // Socket.IO reads an empty list of rooms as "everyone".
+  const addressed = audiences.filter(({ rooms }) => rooms.length > 0);
+  if (addressed.length > 0) {
+    db.afterCommit(() => {
+      emitHere(io, payload, addressed);
+      io.serverSideEmit('relay', payload, addressed);
+    });
+  }
+};
+
 export const createSocketServer = (httpServer, { settings, log }) => {
   const pool = createPool(settings.databaseUrl, {
     size: ADAPTER_CONNECTIONS,
@@ -21,6 +44,7 @@ export const createSocketServer = (httpServer, { settings, log }) => {
       errorHandler: err => log.warn({ err }, 'broadcast failed'),
     }),
   });
+  io.on('relay', (payload, audiences) => emitHere(io, payload, audiences));
   return {
     io,
     // Dropping the transport, unlike a disconnect, makes clients try another server.
