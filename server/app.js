@@ -1,18 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
-import { Refusal } from '@genchi/domain/errors';
-import Fastify, { LogController } from 'fastify';
 import { admit, guardRoute } from './features/auth/access.js';
 import { FEATURES } from './features/index.js';
 import { createDatabase, createPool } from './platform/database.js';
+import { createHttpServer } from './platform/http.js';
 import { startJobs } from './platform/jobs.js';
-import { loggerOptions, logRequest } from './platform/logging.js';
-import { sendRefusal } from './platform/refusals.js';
+import { refuseWhenOverloaded } from './platform/overload.js';
 import { createSocketServer, serveSocketEvents } from './platform/sockets.js';
-
-const MAX_BODY_BYTES = 64 * 1024;
-const RECEIVE_TIMEOUT_MS = 60_000;
 
 const fromEveryFeature = part =>
   Object.assign({}, ...FEATURES.map(feature => feature[part]));
@@ -25,15 +17,7 @@ export const buildApp = async ({
   clock,
   logStream,
 }) => {
-  const app = Fastify({
-    logger: loggerOptions(settings.logLevel, logStream),
-    logController: new LogController({ disableRequestLogging: true }),
-    genReqId: () => randomUUID(),
-    trustProxy: settings.trustedProxies,
-    bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: RECEIVE_TIMEOUT_MS,
-    frameworkErrors: sendRefusal,
-  });
+  const app = await createHttpServer({ settings, clock, logStream });
   const { log } = app;
   const pool = createPool(settings.databaseUrl, {
     size: settings.databaseConnections,
@@ -53,34 +37,8 @@ export const buildApp = async ({
   app.decorate('services', services);
   app.decorateRequest('user', null);
 
-  // Many clients label a POST as JSON even when it has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => parseJson(request, body || '{}', done),
-  );
-  app.setErrorHandler(sendRefusal);
-  app.setNotFoundHandler((request, reply) =>
-    sendRefusal(new Refusal('not_found'), request, reply),
-  );
-
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
-  await app.register(multipart);
-  app.addHook('onRequest', (request, reply, done) => {
-    // Apps set their countdowns by `date`, since a phone's own clock may be wrong.
-    reply.headers({
-      date: clock.now().toUTCString(),
-      'cache-control': 'no-store',
-      'x-request-id': request.id,
-    });
-    done();
-  });
+  app.addHook('onRequest', refuseWhenOverloaded(pool));
   app.addHook('onRequest', request => guardRoute(services, request));
-  app.addHook('onResponse', logRequest);
-
   for (const { routes } of FEATURES) {
     app.register(async scope => routes?.(scope, services));
   }

@@ -105,8 +105,6 @@ const ENVIRONMENT = object({
 
 export const SETTING_NAMES = Object.keys(ENVIRONMENT.fields);
 
-export class SettingsError extends Error {}
-
 /** Checks the named variables, and names every fault at once without repeating any value. */
 export const readVariables = (environment, names) => {
   const given = Object.fromEntries(
@@ -116,7 +114,7 @@ export const readVariables = (environment, names) => {
     return ENVIRONMENT.pick(names).validateSync(given, { abortEarly: false });
   } catch (error) {
     throw ValidationError.isError(error)
-      ? new SettingsError(
+      ? new Error(
           error.inner
             .map(({ path, message }) => `${path} ${message}`)
             .join('\n'),

@@ -1,4 +1,5 @@
 import { boolean, shape } from '../../platform/schemas.js';
+import { gauges } from './gauges.js';
 
 const check = summary => ({
   config: { access: 'public' },
@@ -6,6 +7,7 @@ const check = summary => ({
 });
 
 export const health = {
+  gauges,
   routes: (app, { db }) => {
     app.get('/health', check('Ready: the database answers'), () =>
       db.one('SELECT true AS ok'),

@@ -1,0 +1,12 @@
+import { Refusal } from '@genchi/domain/errors';
+
+const MAX_WAITING_PER_CONNECTION = 40;
+
+/** Past its capacity the server refuses at once, so that the requests it has taken still finish in time. */
+export const refuseWhenOverloaded = pool => (_request, reply, done) => {
+  if (pool.waitingCount < pool.options.max * MAX_WAITING_PER_CONNECTION) {
+    return done();
+  }
+  reply.header('retry-after', 1);
+  done(new Refusal('unavailable'));
+};
