@@ -1,1 +1,3 @@
-export const operatorConsole = {};
+import { routes } from './routes.js';
+
+export const operatorConsole = { routes };

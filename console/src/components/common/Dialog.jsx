@@ -1,0 +1,28 @@
+import { useId, useLayoutEffect, useRef } from 'react';
+
+/** Open for as long as it is rendered. Escape calls `onClose`. */
+export const Dialog = ({ title, wide, onClose, children }) => {
+  const titleId = useId();
+  const element = useRef(null);
+
+  // Closing before removal is what returns the focus to where it was.
+  useLayoutEffect(() => {
+    const dialog = element.current;
+    dialog.showModal();
+    return () => dialog.close();
+  }, []);
+
+  return (
+    <dialog
+      ref={element}
+      className={wide ? 'wide' : undefined}
+      aria-labelledby={titleId}
+      onCancel={onClose}
+    >
+      <div className="stack">
+        <h2 id={titleId}>{title}</h2>
+        {children}
+      </div>
+    </dialog>
+  );
+};
