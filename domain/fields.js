@@ -1,6 +1,6 @@
 import { array, string, ValidationError } from 'yup';
 import { Refusal } from './errors.js';
-import { foldText } from './fold.js';
+import { nameKey } from './fold.js';
 import { cleanText, textProblem } from './text.js';
 
 // Forms and the server share these yup rules. A rule's message is `{ code, values }`,
@@ -28,7 +28,7 @@ export const choiceField = choices =>
 const withoutBlanksOrRepeats = tags => {
   const seen = new Set();
   return tags.filter(tag => {
-    const key = foldText(String(tag)) || tag;
+    const key = nameKey(String(tag));
     return tag !== '' && !seen.has(key) && seen.add(key);
   });
 };

@@ -9,7 +9,7 @@ CREATE TABLE users (
   avatar_id uuid,
   avatar_preset smallint NOT NULL DEFAULT 0,
   favourite_artists text[] NOT NULL DEFAULT '{}',
-  -- favourite_artists after foldText(), for matching.
+  -- favourite_artists after nameKey(), for matching.
   favourite_keys text[] NOT NULL DEFAULT '{}',
   home_area text,
   language text NOT NULL DEFAULT 'ja' CHECK (language IN ('ja', 'en')),

@@ -1,7 +1,7 @@
 import { profileInput, signUpInput } from '@genchi/domain/accounts';
 import { Refusal } from '@genchi/domain/errors';
 import { parseInput } from '@genchi/domain/fields';
-import { foldText } from '@genchi/domain/fold';
+import { nameKey } from '@genchi/domain/fold';
 import { refuseListedWords } from '../safety/refusedWords.js';
 import { ACCOUNT_COLUMNS, presentAccount } from './account.js';
 
@@ -27,7 +27,7 @@ const save = async (services, userId, { preferences, ...profile }) => {
       userId,
       nickname,
       favouriteArtists,
-      favouriteArtists?.map(foldText),
+      favouriteArtists?.map(nameKey),
       profile.homeArea,
       profile.avatarPreset,
       profile.language,
