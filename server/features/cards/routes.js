@@ -1,6 +1,7 @@
 import { DAY } from '@genchi/domain/time';
 import { nullable, shape, text } from '../../platform/schemas.js';
 import { confirmCardSetup, presentCard, startCardSetup } from './saveCard.js';
+import { webhookRoute } from './webhook.js';
 
 // Thieves try stolen numbers on any form that saves a card. Nobody honest needs more tries.
 export const SETUPS_PER_DAY = 15;
@@ -9,6 +10,8 @@ const card = shape({ brand: text, last4: text });
 
 export const routes = (app, services) => {
   const { publishableKey } = services.payments;
+
+  app.register(webhookRoute, { services });
 
   app.get(
     '/me/card',

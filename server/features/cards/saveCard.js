@@ -1,6 +1,7 @@
 import { Refusal } from '@genchi/domain/errors';
 import { inTransaction } from '../../platform/database.js';
 import { announceChange } from '../../platform/live.js';
+import { noteCardFingerprint } from '../safety/identities.js';
 
 const askProvider = ({ log }, call) =>
   call.catch(err => {
@@ -64,6 +65,7 @@ const adoptCard = (services, userId, card) =>
        UPDATE users SET card_id = $2, card_brand = $3, card_last4 = $4 WHERE id = $1`,
       [userId, card.id, card.brand, card.last4],
     );
+    await noteCardFingerprint(tx, userId, card.fingerprint);
     announceChange(tx, [userId], ['me']);
     return card;
   });
