@@ -2,12 +2,18 @@ import { Refusal } from '@genchi/domain/errors';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import Ajv from 'ajv';
 import { Server } from 'socket.io';
-import { createPool } from './database.js';
 import { sessionRoom, userRoom } from './live.js';
+import { createPeerLink } from './peerLink.js';
 import { toRefusal } from './refusals.js';
+import {
+  drop,
+  policeConnection,
+  SOCKET_LIMITS,
+  trimRoom,
+} from './socketLimits.js';
 
-const ADAPTER_CONNECTIONS = 4;
-const MAX_PACKET_BYTES = 64 * 1024;
+// NOTIFY takes fewer than 8,000 bytes; the adapter's default would lose a payload of exactly that size.
+const MAX_NOTIFY_BYTES = 7999;
 
 const emitHere = (io, payload, audiences) => {
   const served = [];
@@ -33,27 +39,40 @@ export const emitAtOnce = ({ db, io }, payload, audiences) => {
 };
 
 export const createSocketServer = (httpServer, { settings, log }) => {
-  const pool = createPool(settings.databaseUrl, {
-    size: ADAPTER_CONNECTIONS,
-    log,
-  });
+  let isStopping = false;
+  const link = createPeerLink({ settings, log }, () =>
+    io.of('/').sockets.forEach(socket => drop(socket.conn)),
+  );
   const io = new Server(httpServer, {
     serveClient: false,
-    maxHttpBufferSize: MAX_PACKET_BYTES,
-    adapter: createAdapter(pool, {
+    maxHttpBufferSize: SOCKET_LIMITS.packetBytes,
+    connectTimeout: SOCKET_LIMITS.signInMs,
+    allowRequest: (_request, decide) => decide(null, !isStopping),
+    adapter: createAdapter(link, {
+      payloadThreshold: MAX_NOTIFY_BYTES,
       errorHandler: err => log.warn({ err }, 'broadcast failed'),
     }),
   });
   io.on('relay', (payload, audiences) => emitHere(io, payload, audiences));
+  io.engine.on('connection', policeConnection);
+
+  // A phone without signal never answers a closing handshake, which would hold up the stop.
+  const upgraded = new Set();
+  httpServer.on('upgrade', (_request, stream) => {
+    upgraded.add(stream.on('close', () => upgraded.delete(stream)));
+  });
+
   return {
     io,
-    // Dropping the transport, unlike a disconnect, makes clients try another server.
+    /** Clients then reconnect, to another server. */
     dropClients: () => {
+      isStopping = true;
       io.engine.close();
+      upgraded.forEach(stream => stream.destroy());
     },
     close: async () => {
       await io.of('/').adapter.close();
-      await pool.end();
+      await link.close();
     },
   };
 };
@@ -93,15 +112,32 @@ export const serveSocketEvents = (services, { authenticate, events }) => {
   });
 
   io.on('connection', socket => {
-    socket.join([
-      userRoom(socket.data.userId),
-      sessionRoom(socket.data.sessionId),
-    ]);
-    socket.onAny(async (name, ...parts) => {
+    const { userId, sessionId } = socket.data;
+    socket.join([userRoom(userId), sessionRoom(sessionId)]);
+    trimRoom(socket.nsp, userRoom(userId));
+
+    // A revocation during the handshake found the socket in no room, so the session is checked once more.
+    let turn = authenticate(socket.handshake.auth.token).then(
+      () => {},
+      () => drop(socket.conn),
+    );
+    let waiting = 0;
+
+    // One event at a time keeps a sender's order, and holds a socket to one database connection.
+    socket.onAny((name, ...parts) => {
       const acknowledge =
-        typeof parts.at(-1) === 'function' ? parts.pop() : null;
-      const reply = await answer(socket, name, parts[0] ?? {});
-      acknowledge?.(reply);
+        typeof parts.at(-1) === 'function' ? parts.pop() : () => {};
+      if (waiting >= SOCKET_LIMITS.waitingEvents) {
+        acknowledge({ error: new Refusal('rate_limited').toJSON() });
+        return;
+      }
+      waiting += 1;
+      turn = turn.then(async () => {
+        if (socket.connected) {
+          acknowledge(await answer(socket, name, parts[0] ?? {}));
+        }
+        waiting -= 1;
+      });
     });
   });
 };
