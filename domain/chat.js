@@ -3,7 +3,6 @@ import { textField } from './fields.js';
 import { TEXT_LIMITS } from './limits.js';
 import { DAY, formatInJapan, HOUR, MINUTE } from './time.js';
 
-export const CHAT_AFTER_EVENT = 24 * HOUR;
 export const CHAT_RETENTION = 30 * DAY;
 export const SEND_LIMIT = { max: 60, windowMs: MINUTE };
 export const MAX_UNREAD_COUNT = 100;
@@ -30,15 +29,16 @@ export const senderName = (nickname, language) =>
 
 const CANCELLATIONS = {
   ja: {
-    starter: '作成者がグループをキャンセルしました',
-    deadline: '期限までに3人集まらなかったため、グループは不成立になりました',
-    event_cancelled:
-      'イベントが中止になったため、グループはキャンセルされました',
-    other: 'グループはキャンセルされました',
+    starter_cancelled: '作成者がグループを中止しました',
+    too_few_members:
+      '期限までに3人集まらなかったため、グループは不成立になりました',
+    event_cancelled: 'イベントの中止にともない、グループも中止になりました',
+    other: 'グループは中止になりました',
   },
   en: {
-    starter: 'The starter cancelled the group',
-    deadline: 'Fewer than three joined in time, so the group is cancelled',
+    starter_cancelled: 'The starter cancelled the group',
+    too_few_members:
+      'Fewer than three joined in time, so the group is cancelled',
     event_cancelled: 'The event was called off, so the group is cancelled',
     other: 'The group is cancelled',
   },

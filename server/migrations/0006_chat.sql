@@ -41,5 +41,3 @@ CREATE TABLE meetup_seats (
   arrival_for timestamptz(3),
   reminded_for timestamptz(3)
 );
-
-CREATE INDEX groups_to_remind ON groups (meet_at) WHERE status IN ('confirmed', 'full');

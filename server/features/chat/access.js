@@ -1,4 +1,5 @@
-import { CHAT_AFTER_EVENT, CHAT_RETENTION } from '@genchi/domain/chat';
+import { CHAT_RETENTION } from '@genchi/domain/chat';
+import { GROUP_TIMES } from '@genchi/domain/groupTimes';
 
 // Who may read and write, as SQL that each statement builds in. Nothing about access is remembered
 // in a process, so a leave, block or suspension holds everywhere from the moment it commits.
@@ -9,7 +10,7 @@ const interval = ms => `interval '${ms} milliseconds'`;
 // Worked out from the deadlines too, so that a late sweep keeps no chat open.
 const CLOSES_AT = `least(
   groups.closed_at,
-  events.ends_at + ${interval(CHAT_AFTER_EVENT)},
+  events.ends_at + ${interval(GROUP_TIMES.completionAfterEnd)},
   CASE WHEN groups.confirmed_at IS NULL THEN groups.deadline_at END)`;
 
 /** When the chat is deleted, given `groups` and `events`. */
