@@ -3,6 +3,8 @@ const KATAKANA = /[\u30a1-\u30f6\u30fd\u30fe]/g;
 const KATAKANA_TO_HIRAGANA = 0x60;
 const INVISIBLE = /[\s\p{C}\p{Default_Ignorable_Code_Point}]/gu;
 const SIGNS = /[\p{P}\p{S}]+/gu;
+// One character can fold to eighteen, and a key must fit in a database index.
+const MAX_KEY_LENGTH = 200;
 
 // Unicode gives these no decomposition, yet BOØWY is typed "boowy".
 const PLAIN_LETTERS = {
@@ -36,4 +38,7 @@ export const signsIn = text =>
   text.normalize('NFKC').replace(INVISIBLE, '').match(SIGNS) ?? [];
 
 /** What identifies a name. A band called "!!!" would fold to nothing, so it keeps its signs. */
-export const nameKey = name => foldText(name) || signsIn(name).join('');
+export const nameKey = name =>
+  [...(foldText(name) || signsIn(name).join(''))]
+    .slice(0, MAX_KEY_LENGTH)
+    .join('');

@@ -7,6 +7,10 @@ CREATE FUNCTION search_week(instant timestamptz) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN floor(date_part('epoch', instant - timestamptz 'epoch') / (7 * 24 * 60 * 60));
 
+CREATE FUNCTION search_week_start(week integer) RETURNS timestamptz
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN to_timestamp(week::float8 * (7 * 24 * 60 * 60));
+
 CREATE FUNCTION search_token(week integer, piece text) RETURNS bigint
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN (week::bigint << 32) + hashtext(piece);
@@ -23,11 +27,12 @@ RETURN ARRAY(
   SELECT search_token(week, label) FROM unnest(labels) label
 );
 
--- A row per event that is not cancelled. Tokens live only in the index, which keeps rows narrow.
+-- A row per event. Tokens live only in the index, which keeps rows narrow.
 CREATE TABLE event_search (
   event_id uuid PRIMARY KEY REFERENCES events,
   starts_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL,
+  is_cancelled boolean NOT NULL,
   area text NOT NULL,
   category text NOT NULL,
   folded text COLLATE "C" NOT NULL
@@ -38,7 +43,6 @@ CREATE INDEX event_search_tokens ON event_search
 -- No plan depends on how common a token is, so ANALYZE need not work them all out.
 ALTER INDEX event_search_tokens ALTER COLUMN 1 SET STATISTICS 0;
 CREATE INDEX ON event_search (starts_at, event_id);
-CREATE INDEX event_search_durations ON event_search ((ends_at - starts_at));
 
 -- Every `key` below is a name after nameKey().
 CREATE TABLE artists (
@@ -51,7 +55,7 @@ CREATE TABLE artists (
 -- An artist's own name and each alias. Two artists may share a nickname.
 CREATE TABLE artist_keys (
   key text COLLATE "C" NOT NULL,
-  artist_id uuid NOT NULL REFERENCES artists,
+  artist_id uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
   PRIMARY KEY (key, artist_id)
 );
 

@@ -4,7 +4,7 @@ CREATE INDEX users_favourite_keys ON users USING gin (favourite_keys);
 
 -- Tours whose fans have been told. A row goes once the tour's last listed date is over.
 CREATE TABLE announced_tours (
-  artist_id uuid NOT NULL REFERENCES artists,
+  artist_id uuid NOT NULL REFERENCES artists ON DELETE CASCADE,
   tour_key text COLLATE "C" NOT NULL,
   listed_at timestamptz(3) NOT NULL,
   ends_at timestamptz(3) NOT NULL,

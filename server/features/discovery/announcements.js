@@ -17,7 +17,7 @@ const readUpcomingDates = ({ db, clock }, eventIds) =>
   db.all(
     `SELECT id, title, venue_name, area, events.starts_at, ends_at, artist_id
      FROM events JOIN event_artists ON event_id = id JOIN artist_keys USING (key)
-     WHERE id = ANY ($1) AND events.starts_at > $2`,
+     WHERE id = ANY ($1) AND events.starts_at > $2 AND cancelled_at IS NULL`,
     [eventIds, clock.now()],
   );
 

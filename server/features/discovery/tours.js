@@ -1,9 +1,7 @@
-import { foldText } from '@genchi/domain/fold';
+import { nameKey } from '@genchi/domain/fold';
 import { LANGUAGES } from '@genchi/domain/languages';
 import { areaName } from '@genchi/domain/prefectures';
 import { toPlainWidth } from '@genchi/domain/text';
-
-const MAX_KEY_CHARACTERS = 120;
 
 // What tells one date of a tour from the next: "横浜公演", "in Nagoya", "DAY 2", "2日目", "夜の部", "8/8".
 const DATE_LABELS =
@@ -14,9 +12,8 @@ export const tourKey = ({ title, venueName, area }) => {
   const places = LANGUAGES.map(language => areaName(area, language)).flatMap(
     name => [name, name.replace(/[都府県]$/, '')],
   );
-  const key = [venueName, ...places].reduce(
-    (rest, place) => rest.replace(foldText(place), ''),
-    foldText(toPlainWidth(title).replace(DATE_LABELS, '')),
+  return [venueName, ...places].reduce(
+    (rest, place) => rest.replace(nameKey(place), ''),
+    nameKey(toPlainWidth(title).replace(DATE_LABELS, '')),
   );
-  return [...key].slice(0, MAX_KEY_CHARACTERS).join('');
 };

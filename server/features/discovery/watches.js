@@ -49,7 +49,7 @@ export const tellWatchers = (services, { groupId }) =>
        FROM used JOIN events ON events.id = used.event_id
        WHERE NOT EXISTS (
          SELECT FROM memberships
-         WHERE user_id = used.user_id AND event_id = used.event_id AND state = 'joined')
+         WHERE user_id = used.user_id AND event_id = used.event_id AND state = 'joined' AND NOT group_cancelled)
        GROUP BY events.id`,
       [groupId],
     );

@@ -1,1 +1,3 @@
-export const search = {};
+import { routes } from './routes.js';
+
+export const search = { routes };

@@ -5,10 +5,9 @@ import { inTransaction } from '../../platform/database.js';
 // Listings share this lock and a change of aliases takes it alone, so neither misses the other.
 export const ALIASES_LOCK = "hashtext('genchi artist aliases')";
 
-const readLiveEvents = ({ db }, eventIds) =>
+const readEvents = ({ db }, eventIds) =>
   db.all(
-    `SELECT id, title, artist_names, venue_name, keywords FROM events
-     WHERE id = ANY ($1) AND cancelled_at IS NULL`,
+    'SELECT id, title, artist_names, venue_name, keywords FROM events WHERE id = ANY ($1)',
     [eventIds],
   );
 
@@ -54,8 +53,8 @@ const writeSearchRows = async (tx, events) => {
     ]),
   }));
   await tx.db.run(
-    `INSERT INTO event_search (event_id, starts_at, ends_at, area, category, folded)
-     SELECT id, starts_at, ends_at, area, category, given.folded
+    `INSERT INTO event_search (event_id, starts_at, ends_at, is_cancelled, area, category, folded)
+     SELECT id, starts_at, ends_at, cancelled_at IS NOT NULL, area, category, given.folded
      FROM json_to_recordset($1) AS given (id uuid, folded text) JOIN events USING (id)
      ORDER BY starts_at
      ON CONFLICT (event_id) DO UPDATE SET folded = excluded.folded`,
@@ -72,7 +71,7 @@ export const indexEvents = (services, eventIds) =>
     await tx.db.run('DELETE FROM event_search WHERE event_id = ANY ($1)', [
       eventIds,
     ]);
-    const events = await readLiveEvents(tx, eventIds);
+    const events = await readEvents(tx, eventIds);
     const billings = billingsOf(events);
     await addUnknownArtists(tx, billings);
     await writeSearchRows(tx, events);
@@ -90,5 +89,5 @@ export const reindexArtistNames = async (tx, keys) => {
     'SELECT ARRAY(SELECT event_id FROM event_artists WHERE key = ANY ($1)) AS event_ids',
     [keys],
   );
-  await writeSearchRows(tx, await readLiveEvents(tx, eventIds));
+  await writeSearchRows(tx, await readEvents(tx, eventIds));
 };
