@@ -14,6 +14,11 @@ export const DISCOVERY_ERRORS = {
     en: 'This request has already been handled.',
     ja: 'このリクエストはすでに対応済みです。',
   },
+  artist_exists: {
+    status: 409,
+    en: 'This artist already has aliases. Edit them from the list.',
+    ja: 'このアーティストは登録済みです。一覧から編集してください。',
+  },
   watch_closed: {
     status: 409,
     en: 'No more groups can start for this event.',

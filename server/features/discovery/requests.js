@@ -11,10 +11,6 @@ import { eventDetails, tellMembers } from './tellMembers.js';
 
 const CLOSED_REQUEST_RETENTION = 90 * DAY;
 
-const REQUEST_COLUMNS = `id, title, details, area, day, state, event_id, created_at,
-  (SELECT count(*) FROM listing_requests same
-   WHERE same.wish_key = request.wish_key AND same.state = 'open') AS waiting_count`;
-
 const wishKey = ({ title, details, area, day }) =>
   createHash('sha256')
     .update([nameKey(title), nameKey(details), area, day].join('\n'))
@@ -53,7 +49,10 @@ export const requestListing = (services, userId, input) => {
 export const listOpenRequests = async ({ db }, cursor) => {
   const [createdAt, id] = readCursor(cursor, ['instant', 'id']);
   const rows = await db.all(
-    `SELECT ${REQUEST_COLUMNS} FROM listing_requests request
+    `SELECT id, title, details, area, day, created_at,
+       (SELECT count(*) FROM listing_requests same
+        WHERE same.wish_key = request.wish_key AND same.state = 'open') AS waiting_count
+     FROM listing_requests request
      WHERE state = 'open' AND (created_at, id) > (coalesce($1, timestamptz '-infinity'), $2)
        AND NOT EXISTS (
          SELECT FROM listing_requests earlier
@@ -65,9 +64,9 @@ export const listOpenRequests = async ({ db }, cursor) => {
   return toPage(rows, request => [request.createdAt, request.id]);
 };
 
-export const readRequest = async ({ db }, requestId) => {
+const readRequest = async ({ db }, requestId) => {
   const request = await db.one(
-    `SELECT ${REQUEST_COLUMNS} FROM listing_requests request WHERE id = $1`,
+    'SELECT title FROM listing_requests WHERE id = $1',
     [requestId],
   );
   if (!request) {

@@ -1,3 +1,4 @@
+import { Refusal } from '@genchi/domain/errors';
 import { parseInput } from '@genchi/domain/fields';
 import { nameKey } from '@genchi/domain/fold';
 import { artistInput } from '@genchi/domain/search';
@@ -72,7 +73,10 @@ const replaceKeys = async ({ db }, artistId, keys) => {
   return former.map(({ key }) => key);
 };
 
-/** Sets the aliases of the artist with this name, who need not have been listed yet. */
+/**
+ * Sets the aliases of the artist with this name, who need not have been listed yet.
+ * Replacing earlier aliases takes the artist's `id`, so that adding an artist twice loses none.
+ */
 export const saveArtist = (services, operatorId, input) => {
   const { name, aliases } = parseInput(artistInput, input);
   const keys = [name, ...aliases].map(nameKey);
@@ -80,9 +84,13 @@ export const saveArtist = (services, operatorId, input) => {
     await tx.db.run(`SELECT pg_advisory_xact_lock(${ALIASES_LOCK})`);
     const artist = await tx.db.one(
       `INSERT INTO artists (key, name, aliases) VALUES ($1, $2, $3)
-       ON CONFLICT (key) DO UPDATE SET name = $2, aliases = $3 RETURNING id, name, aliases`,
-      [nameKey(name), name, aliases],
+       ON CONFLICT (key) DO UPDATE SET name = $2, aliases = $3
+       WHERE artists.id = $4 OR artists.aliases = '{}' RETURNING id, name, aliases`,
+      [nameKey(name), name, aliases, input.id],
     );
+    if (!artist) {
+      throw new Refusal('artist_exists', { field: 'name' });
+    }
     await absorbNamesakes(tx, artist.id, keys);
     const formerKeys = await replaceKeys(tx, artist.id, keys);
     await reindexArtistNames(tx, [...keys, ...formerKeys]);

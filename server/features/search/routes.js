@@ -18,7 +18,7 @@ import { searchEvents } from './searchEvents.js';
 // A form sends a filter that is not set as an empty value.
 const orBlank = schema => choice([...schema.enum, '']);
 
-const artistFields = { name: text, aliases: arrayOf(text) };
+const artistFields = { id, name: text, aliases: arrayOf(text) };
 
 export const routes = (app, services) => {
   app.get(
@@ -65,7 +65,7 @@ export const routes = (app, services) => {
         summary: 'Artists with their aliases, by name',
         querystring: shape({ q: text, cursor }),
         response: {
-          200: pageOf(shape({ id, ...artistFields, eventCount: integer })),
+          200: pageOf(shape({ ...artistFields, eventCount: integer })),
         },
       },
     },
@@ -79,7 +79,7 @@ export const routes = (app, services) => {
       schema: {
         summary: 'Set the aliases of the artist with this name',
         body: shape(artistFields, ['name', 'aliases']),
-        response: { 200: shape({ id, ...artistFields }) },
+        response: { 200: shape(artistFields) },
       },
     },
     request => saveArtist(services, request.user.id, request.body),

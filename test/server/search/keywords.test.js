@@ -29,8 +29,8 @@ beforeAll(async () => {
   }
 });
 
-const setAliases = (name, aliases) =>
-  operator.must.post('/operator/artists', { name, aliases });
+const setAliases = (name, aliases, id) =>
+  operator.must.post('/operator/artists', { id, name, aliases });
 
 test.each([
   ['blue comet', 'Night Sky Tour'],
@@ -85,7 +85,7 @@ test("an event's own keywords find it", async () => {
 
 test('aliases apply to events listed before and after, until taken away', async () => {
   expect(await titlesFound(fan, { q: 'セブチ' })).toEqual([]);
-  await setAliases('SEVENTEEN', ['セブチ', '세븐틴']);
+  const { id } = await setAliases('SEVENTEEN', ['セブチ', '세븐틴']);
   await listEvent(server, {
     title: 'Encore',
     artistNames: ['Seventeen'],
@@ -95,7 +95,8 @@ test('aliases apply to events listed before and after, until taken away', async 
     expect(await titlesFound(fan, { q })).toEqual(['Right Here', 'Encore']);
   }
 
-  await setAliases('SEVENTEEN', ['세븐틴']);
+  await expect(setAliases('seventeen', [])).rejects.toThrow('artist_exists');
+  await setAliases('SEVENTEEN', ['세븐틴'], id);
   expect(await titlesFound(fan, { q: 'セブチ' })).toEqual([]);
 });
 

@@ -1,1 +1,3 @@
-export const routes = [];
+import { ArtistsPage } from './ArtistsPage.jsx';
+
+export const routes = [{ path: 'artists', Component: ArtistsPage }];

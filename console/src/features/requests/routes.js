@@ -1,1 +1,3 @@
-export const routes = [];
+import { RequestsPage } from './RequestsPage.jsx';
+
+export const routes = [{ path: 'requests', Component: RequestsPage }];

@@ -1,1 +1,17 @@
-export default {};
+export default {
+  lead: '別名は、そのアーティストの全イベントの検索と、メンバーの推し登録に反映されます。',
+  search: '名前・別名で検索',
+  name: 'アーティスト名',
+  nameHint: 'イベントに登録する表記で入力してください。',
+  aliases: '別名',
+  aliasesHint: '読みがな・愛称・別表記など。1件ごとにEnterで追加します。',
+  noAliases: '未登録',
+  eventCount: 'イベント数',
+  actions: '操作',
+  add: 'アーティストを追加',
+  edit: '別名を編集',
+  saved: '別名を保存しました',
+  none: 'アーティストはまだ登録されていません',
+  noMatch: '該当するアーティストが見つかりません',
+  noneHint: 'イベントに登録したアーティストが自動で表示されます。',
+};

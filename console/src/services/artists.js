@@ -1,0 +1,5 @@
+import { api } from './api.js';
+
+export const fetchArtists = params => api.get('/operator/artists', { params });
+
+export const saveArtist = artist => api.post('/operator/artists', artist);
