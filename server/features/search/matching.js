@@ -6,18 +6,32 @@ const ROWS = PAGE_SIZE + 1;
 // Past this many, a further token costs more to look up than it rules out.
 const MAX_PIECES = 6;
 
+/**
+ * A parameter that the planner cannot see into. Given the values, PostgreSQL would plan
+ * each search afresh, which takes longer than running it.
+ */
+export const opaque = (position, type) =>
+  `(SELECT $${position}::${type})::${type}`;
+
+const TERMS = opaque(1, 'text[]');
+const PATTERNS = opaque(2, 'text[]');
+const LABELS = opaque(3, 'text[]');
+const EARLIEST = opaque(4, 'timestamptz');
+const LATEST = opaque(5, 'timestamptz');
+const REACHED = `(${opaque(6, 'timestamptz')}, ${opaque(7, 'uuid')})`;
+const IN_SPAN = `starts_at BETWEEN ${EARLIEST} AND ${LATEST}`;
+
 const FORWARDS = {
   order: 'ASC',
   beyond: '>',
-  remainingWeeks:
-    'starts_at >= search_week_start(week + 1) AND starts_at <= $5',
+  remainingWeeks: `starts_at >= search_week_start(week + 1) AND starts_at <= ${LATEST}`,
   resumesFrom: 'earliest',
 };
 
 export const BACKWARDS = {
   order: 'DESC',
   beyond: '<',
-  remainingWeeks: 'starts_at < search_week_start(week) AND starts_at >= $4',
+  remainingWeeks: `starts_at < search_week_start(week) AND starts_at >= ${EARLIEST}`,
   resumesFrom: 'latest',
 };
 
@@ -34,16 +48,16 @@ export const piecesOf = terms => `ARRAY(
 export const tokensOf = (week, pieces) =>
   `ARRAY(SELECT search_token(${week}, unnest(${pieces})))`;
 
-const wanted = ({ beyond }, condition) => `starts_at BETWEEN $4 AND $5
-  AND coalesce((starts_at, event_id) ${beyond} ($6, $7), true)
-  AND folded LIKE ALL ($2) AND $3 <@ ARRAY[area, category] AND ${condition}`;
+const wanted = ({ beyond }, condition) => `${IN_SPAN}
+  AND coalesce((starts_at, event_id) ${beyond} ${REACHED}, true)
+  AND folded LIKE ALL (${PATTERNS}) AND ${LABELS} <@ ARRAY[area, category] AND ${condition}`;
 
 const inDateOrder = ({ order }) =>
   `ORDER BY starts_at ${order}, event_id ${order}`;
 
 const walkDates = (direction, condition) => `ARRAY(
   SELECT event_id FROM event_search found
-  WHERE $1::text[] = '{}' AND ${wanted(direction, condition)}
+  WHERE ${TERMS} = '{}' AND ${wanted(direction, condition)}
   ${inDateOrder(direction)} LIMIT ${ROWS})`;
 
 const firstWeek = ({ order }, span) =>
@@ -53,7 +67,7 @@ const firstWeek = ({ order }, span) =>
 // matches and a rare one reads next to nothing. OFFSET 0 keeps the planner off the date index.
 const walkWeeks = (direction, condition) => `(
   WITH RECURSIVE walk (week, ids, pieces) AS (
-    SELECT ${firstWeek(direction, 'starts_at BETWEEN $4 AND $5')}, '{}'::uuid[], ${piecesOf('$1')} || $3::text[]
+    SELECT ${firstWeek(direction, IN_SPAN)}, '{}'::uuid[], ${piecesOf(TERMS)} || ${LABELS}
     UNION ALL
     SELECT ${firstWeek(direction, direction.remainingWeeks)}, ids || ARRAY(
       SELECT event_id FROM (

@@ -3,7 +3,11 @@ import { parseInput } from '@genchi/domain/fields';
 import { dayRangeInput } from '@genchi/domain/search';
 import { DAY, HOUR, startOfJapanDay } from '@genchi/domain/time';
 import { isOpenTo, listedEventColumns } from './eventViews.js';
-import { BACKWARDS, eventFinder } from './matching.js';
+import { BACKWARDS, eventFinder, opaque } from './matching.js';
+
+const SINCE = opaque(8, 'timestamptz');
+const VIEWER = opaque(9, 'uuid');
+const NOW = opaque(10, 'timestamptz');
 
 const earliestStillOnAt = instant => new Date(instant - MAX_EVENT_HOURS * HOUR);
 
@@ -11,13 +15,13 @@ const lastInstantOf = day => new Date(startOfJapanDay(day).getTime() + DAY - 1);
 
 const memberFinder = condition =>
   eventFinder({
-    columns: listedEventColumns('$9', '$10'),
-    condition: `NOT is_cancelled AND ends_at > $8 AND ${condition}`,
+    columns: listedEventColumns(VIEWER, NOW),
+    condition: `NOT is_cancelled AND ends_at > ${SINCE} AND ${condition}`,
   });
 
 const findAny = memberFinder('true');
 const findWithOpenSeats = memberFinder(
-  `EXISTS (SELECT FROM groups WHERE groups.event_id = found.event_id AND ${isOpenTo('$9', '$10')})`,
+  `EXISTS (SELECT FROM groups WHERE groups.event_id = found.event_id AND ${isOpenTo(VIEWER, NOW)})`,
 );
 
 /** Events that overlap the given days in Japan or, with no first day, that are not over yet. */
@@ -37,10 +41,13 @@ export const searchEvents = (services, viewerId, { openSeats, ...query }) => {
   );
 };
 
-const findUpcoming = eventFinder({ columns: '*', condition: 'ends_at > $8' });
+const findUpcoming = eventFinder({
+  columns: '*',
+  condition: `ends_at > ${SINCE}`,
+});
 const findPast = eventFinder({
   columns: '*',
-  condition: 'ends_at <= $8',
+  condition: `ends_at <= ${SINCE}`,
   direction: BACKWARDS,
 });
 
