@@ -8,6 +8,7 @@ import { HOUR } from './time.js';
 export const MAX_EVENT_HOURS = 24;
 export const MAX_EVENT_ARTISTS = 100;
 export const MAX_EVENT_KEYWORDS = 30;
+export const MAX_COPIES = 60;
 
 const EARLIEST_INSTANT = new Date('2000-01-01T00:00:00+09:00');
 const LATEST_INSTANT = new Date('2100-01-01T00:00:00+09:00');
@@ -64,4 +65,8 @@ export const eventInput = eventDetailsInput.shape({
     const message = spanProblem(parent.startsAt, endsAt);
     return !message || createError({ message });
   }),
+});
+
+export const cancellationInput = object({
+  note: textField(TEXT_LIMITS.operatorNote),
 });

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { eventInput } from '@genchi/domain/events';
 import { parseInput } from '@genchi/domain/fields';
 import { inTransaction } from '../../platform/database.js';
+import { announceListings } from '../discovery/announcements.js';
+import { indexEvents } from '../search/indexing.js';
 import { rememberKeys } from './listingKeys.js';
 
 /** Stores listings that have already passed `eventInput`, and gives them back in order. */
@@ -23,6 +25,9 @@ export const insertEvents = async (tx, operatorId, listings) => {
     [JSON.stringify(events), operatorId, createdAt],
   );
   await rememberKeys(tx, events);
+  const eventIds = events.map(event => event.id);
+  await indexEvents(tx, eventIds);
+  await announceListings(tx, eventIds);
   return events;
 };
 
