@@ -1,0 +1,3 @@
+export const useChannelSummaries = () => ({});
+
+export const useUnreadTotal = () => 0;

@@ -1,0 +1,3 @@
+import { WelcomeScreen } from './screens/WelcomeScreen';
+
+export const onboardingRoutes = [{ name: 'Welcome', component: WelcomeScreen }];

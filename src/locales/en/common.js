@@ -1,0 +1,36 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  next: 'Next',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  choose: 'Choose',
+  remove: 'Remove {{name}}',
+  offline: {
+    banner: "You're offline.",
+    title: 'No connection',
+    message: 'This will load as soon as you have a signal again.',
+  },
+  failed: "Couldn't load this",
+  stale: "Couldn't refresh. Showing what was saved.",
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your groups and payments are safe.',
+    restart: 'Back to the start',
+  },
+  discard: {
+    title: 'Discard what you entered?',
+    message: "It hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  tabs: {
+    Search: 'Search',
+    MyGroups: 'My groups',
+    Profile: 'Profile',
+  },
+  withUnread: '{{label}}, {{unread}} unread',
+};

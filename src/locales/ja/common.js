@@ -1,0 +1,36 @@
+export const common = {
+  back: '戻る',
+  cancel: 'キャンセル',
+  close: '閉じる',
+  done: '完了',
+  next: '次へ',
+  save: '保存する',
+  retry: '再試行',
+  loading: '読み込み中',
+  choose: '選択してください',
+  remove: '{{name}}を削除',
+  offline: {
+    banner: 'オフラインです。',
+    title: '接続がありません',
+    message: '電波が戻ると自動で読み込みます。',
+  },
+  failed: '読み込めませんでした',
+  stale: '更新できませんでした。前回の内容を表示しています。',
+  crash: {
+    title: '問題が発生しました',
+    message: 'グループやお支払いへの影響はありません。',
+    restart: '最初の画面に戻る',
+  },
+  discard: {
+    title: '入力内容を破棄しますか？',
+    message: '入力した内容は保存されていません。',
+    confirm: '破棄する',
+    cancel: '入力を続ける',
+  },
+  tabs: {
+    Search: 'さがす',
+    MyGroups: 'マイグループ',
+    Profile: 'マイページ',
+  },
+  withUnread: '{{label}}、未読{{unread}}件',
+};

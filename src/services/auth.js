@@ -1,0 +1,23 @@
+import { beginSession, endSession } from '../store/useSessionStore';
+import { keepAccount } from './account';
+import { api } from './api';
+
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+export const requestCode = email => api.post('/auth/code', { email });
+
+/** `prepareSignUp` runs first if the address has no profile yet. */
+export const signIn = async ({ email, code }, prepareSignUp) => {
+  const { token, user } = await api.post('/auth/verify', { email, code });
+  if (!user) {
+    await prepareSignUp();
+  }
+  await keepAccount(user);
+  await beginSession(token);
+};
+
+/** The phone forgets the session even when the server cannot be told. */
+export const signOut = () =>
+  api
+    .post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS })
+    .then(endSession, endSession);

@@ -1,0 +1,25 @@
+import { QueryClient } from '@tanstack/react-query';
+import { showError } from '../store/useToastStore';
+
+const PASSING_FAULTS = ['no_reply', 'unavailable'];
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // What has been seen stays readable offline; offlineCache bounds what outlives the process.
+      gcTime: Infinity,
+      retry: (failures, error) =>
+        failures < 1 && PASSING_FAULTS.includes(error.code),
+    },
+    // By default a write made offline would wait and run later. It must fail at once instead.
+    mutations: { networkMode: 'always', gcTime: 0, onError: showError },
+  },
+});
+
+/** Fetches again whatever is held under these topics. A topic is the first element of a query key. */
+export const refreshTopics = (...topics) =>
+  queryClient.invalidateQueries({
+    // A block changes who is visible everywhere.
+    predicate: ({ queryKey }) =>
+      topics.includes('blocks') || topics.includes(queryKey[0]),
+  });
