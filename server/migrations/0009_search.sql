@@ -7,10 +7,6 @@ CREATE FUNCTION search_week(instant timestamptz) RETURNS integer
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN floor(date_part('epoch', instant - timestamptz 'epoch') / (7 * 24 * 60 * 60));
 
-CREATE FUNCTION search_week_start(week integer) RETURNS timestamptz
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN to_timestamp(week::float8 * (7 * 24 * 60 * 60));
-
 CREATE FUNCTION search_token(week integer, piece text) RETURNS bigint
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN (week::bigint << 32) + hashtext(piece);
@@ -43,6 +39,9 @@ CREATE INDEX event_search_tokens ON event_search
 -- No plan depends on how common a token is, so ANALYZE need not work them all out.
 ALTER INDEX event_search_tokens ALTER COLUMN 1 SET STATISTICS 0;
 CREATE INDEX ON event_search (starts_at, event_id);
+
+-- The weeks that have had an event, which are all that a search need walk.
+CREATE TABLE search_weeks (week integer PRIMARY KEY);
 
 -- Every `key` below is a name after nameKey().
 CREATE TABLE artists (

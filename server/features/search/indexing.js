@@ -76,6 +76,11 @@ export const indexEvents = (services, eventIds) =>
     await addUnknownArtists(tx, billings);
     await writeSearchRows(tx, events);
     await tx.db.run(
+      `INSERT INTO search_weeks SELECT DISTINCT search_week(starts_at) FROM events WHERE id = ANY ($1)
+       ORDER BY 1 ON CONFLICT DO NOTHING`,
+      [eventIds],
+    );
+    await tx.db.run(
       `INSERT INTO event_artists (event_id, key, starts_at)
        SELECT DISTINCT id, billed.key, starts_at
        FROM json_to_recordset($1) AS billed (id uuid, key text) JOIN events USING (id)`,

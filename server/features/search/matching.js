@@ -4,7 +4,7 @@ import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
 const ROWS = PAGE_SIZE + 1;
 // Past this many, a further token costs more to look up than it rules out.
-const MAX_PIECES = 6;
+const MAX_PIECES = 4;
 
 /**
  * A parameter that the planner cannot see into. Given the values, PostgreSQL would plan
@@ -19,19 +19,16 @@ const LABELS = opaque(3, 'text[]');
 const EARLIEST = opaque(4, 'timestamptz');
 const LATEST = opaque(5, 'timestamptz');
 const REACHED = `(${opaque(6, 'timestamptz')}, ${opaque(7, 'uuid')})`;
-const IN_SPAN = `starts_at BETWEEN ${EARLIEST} AND ${LATEST}`;
 
 const FORWARDS = {
   order: 'ASC',
   beyond: '>',
-  remainingWeeks: `starts_at >= search_week_start(week + 1) AND starts_at <= ${LATEST}`,
   resumesFrom: 'earliest',
 };
 
 export const BACKWARDS = {
   order: 'DESC',
   beyond: '<',
-  remainingWeeks: `starts_at < search_week_start(week) AND starts_at >= ${EARLIEST}`,
   resumesFrom: 'latest',
 };
 
@@ -48,37 +45,41 @@ export const piecesOf = terms => `ARRAY(
 export const tokensOf = (week, pieces) =>
   `ARRAY(SELECT search_token(${week}, unnest(${pieces})))`;
 
-const wanted = ({ beyond }, condition) => `${IN_SPAN}
-  AND coalesce((starts_at, event_id) ${beyond} ${REACHED}, true)
-  AND folded LIKE ALL (${PATTERNS}) AND ${LABELS} <@ ARRAY[area, category] AND ${condition}`;
+// REACHED is null on the first page.
+const matchesBeyondCursor = ({ beyond }) => `coalesce(
+  folded LIKE ALL (${PATTERNS}) AND (cardinality(${LABELS}) = 0 OR ${LABELS} <@ ARRAY[area, category])
+  AND (starts_at, event_id) ${beyond} ${REACHED}, true)`;
 
-const inDateOrder = ({ order }) =>
-  `ORDER BY starts_at ${order}, event_id ${order}`;
+const firstMatches = (source, count, { direction, condition }) => `ARRAY(
+  SELECT event_id FROM ${source} found
+  WHERE starts_at BETWEEN ${EARLIEST} AND ${LATEST}
+    AND ${matchesBeyondCursor(direction)} AND ${condition}
+  ORDER BY starts_at ${direction.order}, event_id ${direction.order} LIMIT ${count})`;
 
-const walkDates = (direction, condition) => `ARRAY(
-  SELECT event_id FROM event_search found
-  WHERE ${TERMS} = '{}' AND ${wanted(direction, condition)}
-  ${inDateOrder(direction)} LIMIT ${ROWS})`;
+const walkDates = search =>
+  `CASE WHEN ${TERMS} = '{}' THEN ${firstMatches('event_search', ROWS, search)} END`;
 
-const firstWeek = ({ order }, span) =>
-  `(SELECT search_week(starts_at) FROM event_search WHERE ${span} ORDER BY starts_at ${order} LIMIT 1)`;
+// OFFSET 0 keeps the planner off the date index.
+const CANDIDATES_OF_WEEK = `(
+  SELECT * FROM event_search
+  WHERE search_tokens(search_week(starts_at), folded, ARRAY[area, category])
+    @> ${tokensOf('weeks[step]', 'pieces')}
+  OFFSET 0)`;
+
+const listedWeeks = ({ order }) => `ARRAY(
+  SELECT week FROM search_weeks WHERE week BETWEEN (SELECT search_week($4)) AND (SELECT search_week($5))
+  ORDER BY week ${order})`;
 
 // Asks the index for one week at a time until the page is full, so a common word reads one week's
-// matches and a rare one reads next to nothing. OFFSET 0 keeps the planner off the date index.
-const walkWeeks = (direction, condition) => `(
-  WITH RECURSIVE walk (week, ids, pieces) AS (
-    SELECT ${firstWeek(direction, IN_SPAN)}, '{}'::uuid[], ${piecesOf(TERMS)} || ${LABELS}
+// matches and a rare one reads next to nothing.
+const walkWeeks = search => `(
+  WITH RECURSIVE walk (weeks, pieces, step, ids) AS (
+    SELECT ${listedWeeks(search.direction)}, ${piecesOf(TERMS)} || ${LABELS}, 1, '{}'::uuid[]
     UNION ALL
-    SELECT ${firstWeek(direction, direction.remainingWeeks)}, ids || ARRAY(
-      SELECT event_id FROM (
-        SELECT * FROM event_search
-        WHERE search_tokens(search_week(starts_at), folded, ARRAY[area, category])
-          @> ${tokensOf('week', 'pieces')}
-        OFFSET 0) found
-      WHERE ${wanted(direction, condition)}
-      ${inDateOrder(direction)} LIMIT ${ROWS} - cardinality(ids)), pieces
-    FROM walk WHERE week IS NOT NULL AND cardinality(ids) < ${ROWS})
-  SELECT ids FROM walk WHERE week IS NULL OR cardinality(ids) = ${ROWS})`;
+    SELECT weeks, pieces, step + 1,
+      ids || ${firstMatches(CANDIDATES_OF_WEEK, `${ROWS} - cardinality(ids)`, search)}
+    FROM walk WHERE step <= cardinality(weeks) AND cardinality(ids) < ${ROWS})
+  SELECT ids FROM walk WHERE step > cardinality(weeks) OR cardinality(ids) = ${ROWS})`;
 
 /**
  * Makes a function that gives one page of matching events, by start and then id.
@@ -88,7 +89,7 @@ const walkWeeks = (direction, condition) => `(
 export const eventFinder = ({ columns, condition, direction = FORWARDS }) => {
   const [byDate, byToken] = [walkDates, walkWeeks].map(
     walk => `SELECT ${columns} FROM events
-      WHERE id = ANY (${walk(direction, condition)}::uuid[])
+      WHERE id = ANY (${walk({ direction, condition })}::uuid[])
       ORDER BY starts_at ${direction.order}, id ${direction.order}`,
   );
 
@@ -96,7 +97,7 @@ export const eventFinder = ({ columns, condition, direction = FORWARDS }) => {
     const terms = termsOf(q);
     const labels = [area, category].filter(Boolean);
     const [reached, reachedId] = readCursor(cursor, ['instant', 'id']);
-    const { earliest = '-infinity', latest = 'infinity' } = {
+    const { earliest = '0001-01-01', latest = '9999-12-31' } = {
       ...span,
       ...(reached && { [direction.resumesFrom]: reached }),
     };
