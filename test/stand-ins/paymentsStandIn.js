@@ -48,6 +48,7 @@ export const openPaymentsStandIn = async ({ databaseUrl, clock }) => {
   return {
     payments: {
       publishableKey: 'pk_test_stand_in',
+      callsPerSecond: 5000,
       ...faults.calls,
       async *listIntents({ createdSince }) {
         yield* await intents.controls.ledger(createdSince);
