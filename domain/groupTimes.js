@@ -58,6 +58,9 @@ export const deadlineFor = (meetAt, event, now) =>
 
 export const joinsCloseAt = (meetAt, event) => earlier(meetAt, event.startsAt);
 
+export const completesAt = event =>
+  shift(event.endsAt, GROUP_TIMES.completionAfterEnd);
+
 /** Leaving a confirmed group is refunded before this moment, and not at it. */
 export const refundUntil = (meetAt, seat) =>
   shift(meetAt, seat?.plansChanged ? 0 : -GROUP_TIMES.refundBeforeMeet);

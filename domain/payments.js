@@ -1,3 +1,7 @@
+import { object } from 'yup';
+import { textField } from './fields.js';
+import { TEXT_LIMITS } from './limits.js';
+
 export const PAYMENT_STATES = [
   'authorized',
   'captured',
@@ -74,3 +78,7 @@ export const ATTENTION_KINDS = [
   'stuck',
   'unexpected_charge',
 ];
+
+export const paymentNoteInput = object({
+  note: textField(TEXT_LIMITS.operatorNote),
+});

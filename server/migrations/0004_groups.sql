@@ -95,6 +95,7 @@ CREATE TABLE payments (
   ) STORED,
   -- When to ask the provider again, in case its webhook never comes.
   check_at timestamptz(3),
+  -- What is wrong, and since when it has waited for an operator.
   attention text,
   attention_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
@@ -107,7 +108,7 @@ CREATE INDEX ON payments (user_id, created_at, id);
 CREATE INDEX ON payments (updated_at);
 CREATE INDEX ON payments (id) WHERE next_step IS NOT NULL;
 CREATE INDEX ON payments (check_at) WHERE check_at IS NOT NULL;
-CREATE INDEX ON payments (attention_at, id) WHERE attention IS NOT NULL;
+CREATE INDEX ON payments (attention_at, id) WHERE attention_at IS NOT NULL;
 
 CREATE TABLE memberships (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -155,3 +156,4 @@ CREATE UNIQUE INDEX one_reservation_per_event ON reservations (user_id, event_id
 WHERE state = 'pending';
 CREATE INDEX ON reservations (user_id, event_id);
 CREATE INDEX ON reservations (expires_at);
+CREATE INDEX ON reservations (group_id) WHERE state = 'pending';

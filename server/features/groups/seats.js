@@ -1,0 +1,26 @@
+import { statusFor } from '@genchi/domain/groups';
+
+/** A group's current members, the earliest first. */
+export const readSeats = ({ db }, groupId) =>
+  db.all(
+    `SELECT id, user_id, payment_id, plans_changed, pay_by,
+       (SELECT state FROM payments WHERE payments.id = payment_id) AS payment_state
+     FROM memberships WHERE group_id = $1 AND state = 'joined' ORDER BY join_order`,
+    [groupId],
+  );
+
+/** Brings a locked, live group's count, status and starter in line with its seats, and gives the status. */
+export const recount = async ({ db, clock }, group, seats) => {
+  const status = statusFor({ ...group, memberCount: seats.length });
+  await db.run(
+    'UPDATE groups SET member_count = $2, status = $3, confirmed_at = $4, starter_id = $5 WHERE id = $1',
+    [
+      group.id,
+      seats.length,
+      status,
+      status === 'open' ? null : (group.confirmedAt ?? clock.now()),
+      seats[0]?.userId ?? group.starterId,
+    ],
+  );
+  return status;
+};

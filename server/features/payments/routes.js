@@ -1,0 +1,111 @@
+import {
+  ATTENTION_KINDS,
+  PAYMENT_MOVES,
+  PAYMENT_REASONS,
+  PAYMENT_STATES,
+} from '@genchi/domain/payments';
+import {
+  boolean,
+  choice,
+  eventSummary,
+  id,
+  idParams,
+  instant,
+  integer,
+  nullable,
+  pageOf,
+  pageQuery,
+  person,
+  shape,
+  text,
+} from '../../platform/schemas.js';
+import { listPayments, listPaymentsNeedingAttention } from './history.js';
+import { refundByHand, resolveByHand } from './operatorActions.js';
+
+const payment = shape({
+  id,
+  userId: nullable(id),
+  groupId: nullable(id),
+  event: nullable(eventSummary),
+  amountYen: integer,
+  state: nullable(choice(PAYMENT_STATES)),
+  reason: nullable(choice(PAYMENT_REASONS)),
+  inFlight: nullable(choice(PAYMENT_MOVES)),
+  refundFailed: boolean,
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+const operatorPayment = shape({
+  ...payment.properties,
+  member: nullable(person),
+  providerIntentId: nullable(text),
+  disputed: boolean,
+  isRefundable: boolean,
+  attention: nullable(choice(ATTENTION_KINDS)),
+  attentionAt: nullable(instant),
+});
+
+export const routes = (app, services) => {
+  app.get(
+    '/me/payments',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: 'Payment history, newest first',
+        querystring: pageQuery,
+        response: { 200: pageOf(payment) },
+      },
+    },
+    request => listPayments(services, request.user.id, request.query.cursor),
+  );
+
+  app.get(
+    '/operator/payments',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: 'Payments that need attention, the longest waiting first',
+        querystring: pageQuery,
+        response: { 200: pageOf(operatorPayment) },
+      },
+    },
+    request => listPaymentsNeedingAttention(services, request.query.cursor),
+  );
+
+  app.get(
+    '/operator/users/:id/payments',
+    {
+      config: { access: 'operator' },
+      schema: {
+        summary: "A member's payments, newest first",
+        params: idParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(operatorPayment) },
+      },
+    },
+    request => listPayments(services, request.params.id, request.query.cursor),
+  );
+
+  const operatorAction = (name, summary, act) =>
+    app.post(
+      `/operator/payments/:id/${name}`,
+      {
+        config: { access: 'operator' },
+        schema: {
+          summary,
+          params: idParams,
+          body: shape({ note: text }),
+          response: { 200: operatorPayment },
+        },
+      },
+      ({ user, params, body }) =>
+        act(services, {
+          operatorId: user.id,
+          paymentId: params.id,
+          input: body,
+        }),
+    );
+  operatorAction('refund', 'Refund a fee, or retry its refund', refundByHand);
+  operatorAction('resolve', 'Mark a payment as dealt with', resolveByHand);
+};

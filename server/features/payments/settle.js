@@ -1,0 +1,110 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR, SECOND } from '@genchi/domain/time';
+import { addJobs } from '../../platform/jobs.js';
+import { checkPayment, recordAnswer } from './answers.js';
+import { placeHold } from './holds.js';
+import { readPayment } from './ledger.js';
+import { chaseFailedCharge, renewLapsedHold } from './unpaidFees.js';
+
+const LONGEST_REPLY_DELAY = 2 * SECOND;
+const STUCK_AFTER = HOUR;
+// After the sweeps, and before mail.
+const JOB_PRIORITY = 5;
+
+/** One for each value of `payments.next_step`. Each gives the payment to go on with, if any. */
+const STEPS = {
+  check: checkPayment,
+  authorize: placeHold,
+  renew: renewLapsedHold,
+  chase: chaseFailedCharge,
+  capture: async (services, payment) => {
+    const intent = await services.payments.capture(payment.providerIntentId);
+    return recordAnswer(services, payment, intent);
+  },
+  release: async (services, payment) => {
+    const intent = await services.payments.release(payment.providerIntentId);
+    return recordAnswer(services, payment, intent);
+  },
+  refund: async (services, payment) => {
+    const { id, providerIntentId, refundsWanted } = payment;
+    const key = `${id}:refund:${refundsWanted}`;
+    const intent = await services.payments.refund(providerIntentId, key);
+    const sent = { ...payment, refundsSent: refundsWanted };
+    return recordAnswer(services, sent, intent);
+  },
+};
+
+const advance = async (services, payment) => {
+  if (payment?.nextStep) {
+    const next = await STEPS[payment.nextStep](services, payment);
+    if (next?.nextStep === payment.nextStep) {
+      throw new Error(`Payment ${payment.id} has yet to ${next.nextStep}.`);
+    }
+    await advance(services, next);
+  }
+};
+
+/** Settles payments by durable jobs, which commit with the caller's transaction. */
+export const settleLater = async (services, paymentIds) => {
+  if (paymentIds.length > 0) {
+    await addJobs(
+      services,
+      'settle_payment',
+      // Jobs are rows too, and are locked in one order.
+      [...new Set(paymentIds)].sort().map(paymentId => ({ paymentId })),
+      {
+        keyOf: ({ paymentId }) => `settle_payment:${paymentId}`,
+        priority: JOB_PRIORITY,
+      },
+    );
+  }
+};
+
+/** Settles payments after a commit, so that the reply normally shows the result. It never fails the request. */
+export const settleNow = (services, paymentIds) => {
+  const attempts = paymentIds.map(async paymentId => {
+    try {
+      await advance(services, await readPayment(services, paymentId));
+    } catch (err) {
+      services.log.warn({ err, paymentId }, 'payment left to its job');
+      await settleLater(services, [paymentId]);
+    }
+  });
+  return Promise.race([
+    Promise.allSettled(attempts),
+    sleep(LONGEST_REPLY_DELAY, null, { ref: false }),
+  ]);
+};
+
+const flagIfStuck = ({ db, clock }, paymentId) =>
+  db.run(
+    `UPDATE payments SET attention = 'stuck', attention_at = $2
+     WHERE id = $1 AND attention IS NULL AND updated_at <= $3`,
+    [paymentId, clock.now(), new Date(clock.now() - STUCK_AFTER)],
+  );
+
+/** A payment's job: takes its next steps or, if it has none, asks the provider what has changed. */
+export const settlePayment = async (services, { paymentId }) => {
+  const payment = await readPayment(services, paymentId);
+  try {
+    await advance(
+      services,
+      payment.nextStep ? payment : await checkPayment(services, payment),
+    );
+  } catch (error) {
+    await flagIfStuck(services, paymentId);
+    throw error;
+  }
+};
+
+/** Works from the payments themselves, so it also resumes what a killed server left undone. */
+export const resumePayments = async services => {
+  const waiting = await services.db.all(
+    'SELECT id FROM payments WHERE next_step IS NOT NULL OR check_at <= $1',
+    [services.clock.now()],
+  );
+  await settleLater(
+    services,
+    waiting.map(payment => payment.id),
+  );
+};
