@@ -20,7 +20,7 @@ export const listRoutes = async () => {
   });
   for (const feature of FEATURES) {
     await app.register(async scope =>
-      feature.routes?.(scope, { settings: devSettings() }),
+      feature.routes?.(scope, { settings: devSettings(), payments: {} }),
     );
   }
   return routes;
