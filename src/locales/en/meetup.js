@@ -1,1 +1,36 @@
-export const meetup = {};
+export const meetup = {
+  title: 'Meetup',
+  openHint: 'Shows the whole meetup card',
+  meetAt: 'Meeting time',
+  whoToLookFor: 'Who to look for',
+  addToCalendar: 'Add to calendar',
+  countdown: {
+    days: 'In {{days}} days',
+    tomorrow: 'Tomorrow',
+    hours: 'In {{hours}} h {{minutes}} min',
+    minutes: 'In {{minutes}} min',
+    now: 'Time to meet',
+  },
+  tellGroup: 'Tell the group where you are',
+  report: { arrived: "I'm here", late: 'Running late' },
+  arrival: { arrived: 'Here', late: 'Late' },
+  arrivalOpens:
+    "From {{hours}} hours before you meet, one tap tells everyone that you're here or running late.",
+  spotMe: {
+    title: 'How to spot you',
+    help: "Something easy to see in a crowd. Only this group's members can read it.",
+    label: 'What to look for',
+    example: 'Yellow cap, tour towel',
+    save: 'Save',
+    add: 'Add how to spot you',
+    edit: 'Edit how to spot you',
+    none: 'Nothing added yet',
+  },
+  meetSpot: {
+    title: 'Change the spot',
+    help: 'Everyone is told in the chat and by email.',
+    label: 'Meeting spot',
+    example: 'Gate 22, under the clock',
+    save: 'Change and tell everyone',
+  },
+};

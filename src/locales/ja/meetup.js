@@ -1,1 +1,36 @@
-export const meetup = {};
+export const meetup = {
+  title: '待ち合わせ',
+  openHint: '待ち合わせの詳細を開きます',
+  meetAt: '集合時間',
+  whoToLookFor: 'メンバーの目印',
+  addToCalendar: 'カレンダーに追加',
+  countdown: {
+    days: 'あと{{days}}日',
+    tomorrow: 'いよいよ明日',
+    hours: 'あと{{hours}}時間{{minutes}}分',
+    minutes: 'あと{{minutes}}分',
+    now: '集合時間です',
+  },
+  tellGroup: 'いまの状況をメンバーに知らせる',
+  report: { arrived: '着きました', late: '遅れます' },
+  arrival: { arrived: '到着', late: '遅れます' },
+  arrivalOpens:
+    '集合の{{hours}}時間前から、「着きました」「遅れます」をワンタップで知らせられます。',
+  spotMe: {
+    title: 'あなたの目印',
+    help: '服装や持ち物など、人混みでも見つけやすい特徴を書きましょう。このグループのメンバーにだけ表示されます。',
+    label: '目印',
+    example: '例：黄色いキャップ、ツアータオル',
+    save: '保存する',
+    add: '目印を登録する',
+    edit: '自分の目印を編集',
+    none: '目印は未登録',
+  },
+  meetSpot: {
+    title: '集合場所を変更',
+    help: '変更すると、チャットとメールでメンバー全員にお知らせします。',
+    label: '集合場所',
+    example: '例：22ゲート前の時計の下',
+    save: '変更して知らせる',
+  },
+};

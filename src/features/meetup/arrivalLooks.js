@@ -1,0 +1,4 @@
+export const ARRIVAL_LOOKS = {
+  arrived: { tone: 'success', icon: 'checkmark-circle' },
+  late: { tone: 'warning', icon: 'time' },
+};
