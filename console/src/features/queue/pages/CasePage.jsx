@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { useNavigate, useParams } from 'react-router';
+import { Button } from '../../../components/common/Button.jsx';
+import { Page } from '../../../components/common/Page.jsx';
+import { MemberStatus } from '../../../components/common/Person.jsx';
+import { Loaded } from '../../../components/common/States.jsx';
+import { usePagedList } from '../../../hooks/usePagedList.js';
+import { fetchOpenReports } from '../../../services/patrol.js';
+import { ActionPanel } from '../components/ActionPanel.jsx';
+import { History } from '../components/History.jsx';
+import { Flag, WaitingAge } from '../components/Labels.jsx';
+import { OpenReports } from '../components/OpenReports.jsx';
+import { Standing } from '../components/Standing.jsx';
+import { nextCasePath, useCases } from '../hooks/useCases.js';
+import { useMember } from '../hooks/useMember.js';
+
+const CaseLabels = ({ member }) => (
+  <div className="row">
+    <MemberStatus status={member.status} />
+    {member.flagged && <Flag />}
+    {member.hasOpenCase && <WaitingAge since={member.waitingSince} />}
+  </div>
+);
+
+const Case = ({ userId }) => {
+  const { t } = useTranslation('queue');
+  const navigate = useNavigate();
+  const cases = useCases();
+  const member = useMember(userId);
+  const reports = usePagedList(['members', userId, 'reports'], cursor =>
+    fetchOpenReports(userId, cursor),
+  );
+
+  // A report that came in meanwhile keeps the case open, and the operator on it.
+  const moveOn = async ({ hasOpenCase }) => {
+    if (!hasOpenCase) {
+      const { data: stillOpen } = await cases.refetch();
+      navigate(nextCasePath(userId, cases.data, stillOpen));
+    }
+  };
+
+  if (!member.data) {
+    return (
+      <Page title={t('nav.queue')} back="/queue">
+        <Loaded query={member} />
+      </Page>
+    );
+  }
+  return (
+    <Page
+      title={member.data.nickname ?? member.data.email ?? t('deletedUser')}
+      lead={<CaseLabels member={member.data} />}
+      back="/queue"
+      actions={
+        <Button variant="secondary" to={nextCasePath(userId, cases.data)}>
+          {t(member.data.hasOpenCase ? 'skip' : 'next')}
+        </Button>
+      }
+    >
+      <Loaded query={reports}>
+        {shown => (
+          <div className="split">
+            <div className="stack">
+              <Standing member={member.data} />
+              <OpenReports query={reports} member={member.data} />
+            </div>
+            <div className="stack case-aside">
+              <ActionPanel
+                member={member.data}
+                reports={shown}
+                onDecided={moveOn}
+              />
+              <History userId={userId} />
+            </div>
+          </div>
+        )}
+      </Loaded>
+    </Page>
+  );
+};
+
+// The key keeps one person's evidence and half-written note from showing under the next one's name.
+export const CasePage = () => {
+  const { userId } = useParams();
+  return <Case key={userId} userId={userId} />;
+};
