@@ -1,1 +1,9 @@
-export const eventRoutes = [];
+import { EventDetailScreen } from './screens/EventDetailScreen';
+
+export const eventRoutes = [
+  {
+    name: 'EventDetail',
+    component: EventDetailScreen,
+    getId: ({ params }) => params.eventId,
+  },
+];

@@ -1,1 +1,27 @@
-export const events = {};
+export const events = {
+  title: 'Event',
+  openGroups_one: '{{count}} open group',
+  openGroups_other: '{{count}} open groups',
+  noOpenGroups: 'No open groups',
+  endsAt: 'Until about {{time}}, Japan time',
+  moreArtists_one: 'Show {{count}} more artist',
+  moreArtists_other: 'Show {{count}} more artists',
+  groups: 'Groups',
+  partFilter: 'Meetup part',
+  part: { any: 'All', before: 'Before', after: 'After', whole: 'Whole event' },
+  noGroups: 'No groups yet',
+  noGroupsForPart: 'No groups for this part yet',
+  noGroupsHint: 'Start one, and other fans can join you.',
+  watch: 'Tell me when a group starts',
+  watching: "We'll tell you when the next group starts.",
+  unwatch: 'Turn off',
+  startGroup: 'Start group',
+  openOwnGroup: 'Open my group',
+  feeNote: '{{fee}} each. Bring your own ticket.',
+  share: 'Share',
+  copyLink: 'Copy this link to share it.',
+  invitation: {
+    event: 'Going to {{title}}? Meet other fans there with Genchi.',
+    group: 'Join this group for {{title}} on Genchi.',
+  },
+};

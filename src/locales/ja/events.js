@@ -1,1 +1,25 @@
-export const events = {};
+export const events = {
+  title: 'イベント',
+  openGroups: '{{count}}グループ募集中',
+  noOpenGroups: '募集中のグループなし',
+  endsAt: '{{time}}ごろ終了予定',
+  moreArtists: 'ほか{{count}}組を表示',
+  groups: 'グループ',
+  partFilter: '集まるタイミング',
+  part: { any: 'すべて', before: '開演前', after: '終演後', whole: '通し' },
+  noGroups: 'グループはまだありません',
+  noGroupsForPart: '該当するグループはありません',
+  noGroupsHint: 'グループを作って仲間を募りましょう。',
+  watch: 'グループができたら通知',
+  watching: '新しいグループができたらお知らせします。',
+  unwatch: '解除',
+  startGroup: 'グループを作る',
+  openOwnGroup: '参加中のグループを見る',
+  feeNote: '参加費{{fee}}・チケットは各自でご用意ください',
+  share: 'シェア',
+  copyLink: 'このリンクをコピーして共有できます。',
+  invitation: {
+    event: '「{{title}}」に行く人、Genchiで現地集合しませんか？',
+    group: '「{{title}}」のグループがGenchiでメンバー募集中です。',
+  },
+};

@@ -1,0 +1,21 @@
+import { PARTS } from '@genchi/domain/groups';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/common';
+import { Shelf } from './Shelf';
+
+export const PartFilter = ({ value, onChange }) => {
+  const { t } = useTranslation('events');
+  return (
+    <Shelf role="radiogroup" aria-label={t('partFilter')}>
+      {[null, ...PARTS].map(part => (
+        <Chip
+          key={part}
+          role="radio"
+          label={t(`part.${part ?? 'any'}`)}
+          selected={part === value}
+          onPress={() => onChange(part)}
+        />
+      ))}
+    </Shelf>
+  );
+};

@@ -1,0 +1,39 @@
+import { japanDay } from '@genchi/domain/time';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { searchEvents } from '../../../services/events';
+import { serverNow } from '../../../store/useClockStore';
+import { useRefetchOnFocus } from '../../events/hooks/useRefetchOnFocus';
+import { keepLastAnswered, useSearchStore } from '../store/useSearchStore';
+import { useTypedQuery } from './useTypedQuery';
+
+const withoutPastDays = ({ from, to, ...filters }) =>
+  to >= japanDay(serverNow()) ? { ...filters, from, to } : filters;
+
+/** The search as it was left. Each one has its own query, so a late reply replaces no other's. */
+export const useEventSearch = () => {
+  const { lastAnswered } = useSearchStore.getState();
+  const keyword = useTypedQuery(lastAnswered.q);
+  const [filters, setFilters] = useState(() =>
+    withoutPastDays(lastAnswered.filters),
+  );
+  const { q } = keyword;
+
+  const results = usePagedQuery({
+    queryKey: ['events', { q, ...filters }],
+    fetchPage: ({ cursor, signal }) =>
+      searchEvents({ q, ...filters, cursor }, signal),
+    placeholderData: keepPreviousData,
+  });
+  useRefetchOnFocus(results);
+
+  const isAnswered = Boolean(results.data) && !results.isPlaceholderData;
+  useEffect(() => {
+    if (isAnswered) {
+      keepLastAnswered({ q, filters });
+    }
+  }, [isAnswered, q, filters]);
+
+  return { keyword, filters, setFilters, results };
+};
