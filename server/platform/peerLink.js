@@ -8,11 +8,15 @@ const SILENCE_TIMEOUT_MS = 15_000;
  * What the Socket.IO adapter takes for a pool: one pipelined connection, which keeps broadcasts in order
  * without one waiting on another. Given a real pool, the adapter leaks a client at each lost connection,
  * until it can neither listen nor shut down.
- * `onListening` is called each time the connection is made; whatever was broadcast before it was missed.
+ * `onListening` is called each time the connection is made.
  */
 export const createPeerLink = ({ settings, log }, onListening) => {
   let connecting = null;
   let isClosed = false;
+  let noteListening;
+  const firstListening = new Promise(resolve => {
+    noteListening = resolve;
+  });
 
   const open = async () => {
     const client = new pg.Client({
@@ -25,7 +29,7 @@ export const createPeerLink = ({ settings, log }, onListening) => {
     });
     client.on('error', err => log.warn({ err }, 'peer link lost'));
     await client.connect();
-    client.once('drain', onListening);
+    client.once('drain', onListening).once('drain', noteListening);
     client.once('end', () => {
       connecting = null;
     });
@@ -33,6 +37,7 @@ export const createPeerLink = ({ settings, log }, onListening) => {
   };
 
   return {
+    firstListening,
     connect: () => {
       // The adapter retries after any failure, so an unwanted attempt is left unanswered.
       if (isClosed || connecting) {
@@ -53,7 +58,7 @@ export const createPeerLink = ({ settings, log }, onListening) => {
     close: async () => {
       isClosed = true;
       await connecting?.then(
-        client => client.end(),
+        client => client.removeAllListeners('end').end(),
         () => {},
       );
     },

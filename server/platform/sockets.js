@@ -40,6 +40,7 @@ export const emitAtOnce = ({ db, io }, payload, audiences) => {
 
 export const createSocketServer = (httpServer, { settings, log }) => {
   let isStopping = false;
+  // While the link was down, sockets may have missed a message or their own revocation.
   const link = createPeerLink({ settings, log }, () =>
     io.of('/').sockets.forEach(socket => drop(socket.conn)),
   );
@@ -47,7 +48,8 @@ export const createSocketServer = (httpServer, { settings, log }) => {
     serveClient: false,
     maxHttpBufferSize: SOCKET_LIMITS.packetBytes,
     connectTimeout: SOCKET_LIMITS.signInMs,
-    allowRequest: (_request, decide) => decide(null, !isStopping),
+    allowRequest: (_request, decide) =>
+      link.firstListening.then(() => decide(null, !isStopping)),
     adapter: createAdapter(link, {
       payloadThreshold: MAX_NOTIFY_BYTES,
       errorHandler: err => log.warn({ err }, 'broadcast failed'),

@@ -38,6 +38,6 @@ export const postSystemMessage = async (
     deliver(services, { ...message, person }, readerIds);
   }
   if (CHANGES_ACCESS.includes(kind)) {
-    announceChange(services, [userId], ['channels', 'chat']);
+    announceChange(services, [userId], ['channels', 'chat', 'meetup']);
   }
 };

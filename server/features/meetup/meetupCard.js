@@ -64,7 +64,11 @@ export const setSpotMe = changingMeetup(async (tx, channel, userId, input) => {
      ON CONFLICT (membership_id) DO UPDATE SET spot_me = $2`,
     [channel.membershipId, parseInput(spotMeInput, input).spotMe],
   );
-  announceChange(tx, await listAudience(tx, channel.id, userId), ['meetup']);
+  // Apps renew their offline copy of the card whenever they fetch their channels.
+  announceChange(tx, await listAudience(tx, channel.id, userId), [
+    'meetup',
+    'channels',
+  ]);
 });
 
 export const setArrival = changingMeetup(
