@@ -19,9 +19,4 @@ export const DISCOVERY_ERRORS = {
     en: 'This artist already has aliases. Edit them from the list.',
     ja: 'このアーティストは登録済みです。一覧から編集してください。',
   },
-  watch_closed: {
-    status: 409,
-    en: 'No more groups can start for this event.',
-    ja: 'このイベントのグループ募集は終了しました。',
-  },
 };

@@ -1,37 +1,62 @@
 import { HOUR } from '@genchi/domain/time';
 import {
-  area,
-  id,
+  arrayOf,
+  boolean,
+  eventSummary,
   idParams,
-  instant,
-  integer,
   noContent,
   nullable,
-  pageOf,
-  pageQuery,
   shape,
   text,
 } from '../../platform/schemas.js';
-import {
-  declineRequest,
-  listOpenRequests,
-  requestListing,
-} from './requests.js';
+import { groupSchema } from '../groups/groupViews.js';
+import { listedEventSchema } from '../search/eventViews.js';
+import { readEventDetail } from './eventDetail.js';
+import { requestRoutes } from './requestRoutes.js';
+import { readSections } from './sections.js';
 import { shareRoutes } from './share/routes.js';
 import { unwatchEvent, watchEvent } from './watches.js';
 
-const wishFields = { title: text, details: text, area, day: text };
-
-const requestFields = {
-  ...wishFields,
-  id,
-  area: nullable(text),
-  day: nullable(text),
-  createdAt: instant,
-};
-
 export const routes = (app, services) => {
+  requestRoutes(app, services);
   shareRoutes(app, services);
+
+  app.get(
+    '/discovery',
+    {
+      schema: {
+        summary:
+          "Favourite artists' events, groups that need one more, and what is soon in the home area",
+        response: {
+          200: shape({
+            favourites: arrayOf(listedEventSchema),
+            needOneMore: arrayOf(groupSchema),
+            nearby: arrayOf(listedEventSchema),
+          }),
+        },
+      },
+    },
+    request => readSections(services, request.user),
+  );
+
+  app.get(
+    '/events/:id',
+    {
+      schema: {
+        summary: 'An event with the first page of its groups',
+        params: idParams,
+        response: {
+          200: shape({
+            ...eventSummary.properties,
+            groups: arrayOf(groupSchema),
+            groupsCursor: nullable(text),
+            isWatching: boolean,
+          }),
+        },
+      },
+    },
+    request => readEventDetail(services, request.user.id, request.params.id),
+  );
 
   app.put(
     '/events/:id/watch',
@@ -60,50 +85,6 @@ export const routes = (app, services) => {
     },
     async (request, reply) => {
       await unwatchEvent(services, request.user.id, request.params.id);
-      return reply.code(204).send();
-    },
-  );
-
-  app.post(
-    '/listing-requests',
-    {
-      config: { rateLimit: { max: 20, windowMs: HOUR } },
-      schema: {
-        summary: 'Ask for an event to be listed',
-        body: shape(wishFields, ['title']),
-        response: { 200: shape(requestFields) },
-      },
-    },
-    request => requestListing(services, request.user.id, request.body),
-  );
-
-  app.get(
-    '/operator/listing-requests',
-    {
-      config: { access: 'operator' },
-      schema: {
-        summary: 'Open listing requests, longest waiting first',
-        querystring: pageQuery,
-        response: {
-          200: pageOf(shape({ ...requestFields, waitingCount: integer })),
-        },
-      },
-    },
-    request => listOpenRequests(services, request.query.cursor),
-  );
-
-  app.post(
-    '/operator/listing-requests/:id/decline',
-    {
-      config: { access: 'operator' },
-      schema: {
-        summary: 'Decline a listing request and tell those who asked',
-        params: idParams,
-        response: { 204: noContent },
-      },
-    },
-    async (request, reply) => {
-      await declineRequest(services, request.user.id, request.params.id);
       return reply.code(204).send();
     },
   );

@@ -1,4 +1,5 @@
 import { Refusal } from '@genchi/domain/errors';
+import { startProblem } from '@genchi/domain/groups';
 import { inTransaction } from '../../platform/database.js';
 import { addJobs } from '../../platform/jobs.js';
 import { announceChange } from '../../platform/live.js';
@@ -12,8 +13,9 @@ export const watchEvent = async ({ db, clock }, userId, eventId) => {
   if (!event) {
     throw new Refusal('not_found');
   }
-  if (event.cancelledAt || event.startsAt <= clock.now()) {
-    throw new Refusal('watch_closed');
+  const problem = startProblem(event, clock.now());
+  if (problem) {
+    throw new Refusal(problem);
   }
   await db.run(
     'INSERT INTO event_watches (event_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',

@@ -41,6 +41,15 @@ export const searchEvents = (services, viewerId, { openSeats, ...query }) => {
   );
 };
 
+export const listStartingSoon = (services, viewerId, { area, within }) => {
+  const now = services.clock.now();
+  return findAny(
+    services,
+    { area, earliest: now, latest: new Date(now.getTime() + within) },
+    [now, viewerId, now],
+  );
+};
+
 const findUpcoming = eventFinder({
   columns: '*',
   condition: `ends_at > ${SINCE}`,
