@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const NO_SUCH_DATABASE = '3D000';
 
 export const DATABASE_URL =
   process.env.DATABASE_URL ||
@@ -26,24 +27,23 @@ export const queryOnce = async (url, text, values) => {
   }
 };
 
-const administer = (url, text, values) =>
-  queryOnce(siblingDatabaseUrl('postgres', url), text, values);
+const administer = (url, text) =>
+  queryOnce(siblingDatabaseUrl('postgres', url), text);
 
 const quotedName = url => pg.escapeIdentifier(databaseName(url));
 
-export const createDatabaseIfMissing = async url => {
-  const found = await administer(
-    url,
-    'SELECT FROM pg_database WHERE datname = $1',
-    [databaseName(url)],
-  );
-  if (found.length === 0) {
-    await administer(
+export const createDatabaseIfMissing = url =>
+  queryOnce(url, 'SELECT').catch(error => {
+    if (error.code !== NO_SUCH_DATABASE) {
+      throw new Error(
+        `Can't use PostgreSQL at ${new URL(url).host} (${error.message || error.code}): start it, or set DATABASE_URL=postgres://user:password@host:port/genchi`,
+      );
+    }
+    return administer(
       url,
       `CREATE DATABASE ${quotedName(url)} TEMPLATE template0 ENCODING 'UTF8'`,
     );
-  }
-};
+  });
 
 export const dropDatabase = url =>
   administer(url, `DROP DATABASE IF EXISTS ${quotedName(url)} WITH (FORCE)`);

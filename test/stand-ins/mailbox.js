@@ -39,6 +39,7 @@ export const openMailbox = async () => {
       list(to)
         .map(mail => mail.text.match(/\b\d{6}\b/)?.[0])
         .find(Boolean),
+    empty: () => received.splice(0),
     setDown: down => {
       isDown = down;
     },
