@@ -1,3 +1,8 @@
+import { clearOutCards, purgeCards } from './customers.js';
 import { routes } from './routes.js';
 
-export const cards = { routes };
+export const cards = {
+  routes,
+  tasks: { clear_out_cards: clearOutCards },
+  purges: [purgeCards],
+};
