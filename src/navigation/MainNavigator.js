@@ -1,14 +1,18 @@
+import { useEffect } from 'react';
 import { chatRoutes } from '../features/chat/routes';
 import { eventRoutes } from '../features/events/routes';
 import { groupRoutes } from '../features/groups/routes';
 import { legalRoutes } from '../features/legal/routes';
+import { useIncomingNotices } from '../features/notices/hooks/useNotices';
 import { noticeRoutes } from '../features/notices/routes';
 import { paymentRoutes } from '../features/payments/routes';
+import { useLanguageSync } from '../features/profile/hooks/useLanguageSync';
 import { profileRoutes } from '../features/profile/routes';
 import { ReportSheet } from '../features/safety/components/ReportSheet';
 import { SanctionGate } from '../features/safety/components/SanctionGate';
 import { safetyRoutes } from '../features/safety/routes';
 import { searchRoutes } from '../features/search/routes';
+import { discardDraft } from '../features/sign-up/store/useSignUpStore';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
@@ -28,6 +32,12 @@ const ROUTES = [
 
 export const MainNavigator = () => {
   useLiveConnection();
+  useIncomingNotices();
+  useLanguageSync();
+  // Here, because a sign-up whose reply was lost also ends by arriving here.
+  useEffect(() => {
+    discardDraft();
+  }, []);
   return (
     <SanctionGate>
       <StackNavigator routes={ROUTES} />

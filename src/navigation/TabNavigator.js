@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { useChatSync } from '../features/chat/hooks/useChatSync';
 import { MyGroupsScreen } from '../features/groups/screens/MyGroupsScreen';
 import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 export const TabNavigator = ({ navigation }) => {
+  useChatSync();
   const destination = useLinkStore(link => link.destination);
 
   useEffect(() => {

@@ -21,20 +21,27 @@ const isAccount = query => query.queryKey[0] === 'me';
 const byImportance = (a, b) =>
   isAccount(b) - isAccount(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
-const firstPages = data =>
-  data?.pages
-    ? {
-        pages: data.pages.slice(0, CACHE_LIMITS.pagesPerQuery),
-        pageParams: data.pageParams.slice(0, CACHE_LIMITS.pagesPerQuery),
-      }
-    : data;
+/** A paged list keeps its first pages. `meta.keepLast` gives, by field, how many of an array's last entries to keep. */
+const trimmedData = ({ state: { data }, meta }) => {
+  if (data?.pages) {
+    return {
+      pages: data.pages.slice(0, CACHE_LIMITS.pagesPerQuery),
+      pageParams: data.pageParams.slice(0, CACHE_LIMITS.pagesPerQuery),
+    };
+  }
+  return Object.entries(meta?.keepLast ?? {}).reduce(
+    (kept, [field, count]) =>
+      kept && { ...kept, [field]: kept[field].slice(-count) },
+    data,
+  );
+};
 
 // The last good reply is kept even if a later fetch failed, and is always fetched again once restored.
 const toStored = query => ({
   ...query,
   state: {
     ...query.state,
-    data: firstPages(query.state.data),
+    data: trimmedData(query),
     status: 'success',
     error: null,
     fetchFailureReason: null,

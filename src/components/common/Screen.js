@@ -17,12 +17,14 @@ import { Gradient } from './Gradient';
 
 /**
  * Every screen's frame: safe areas, keyboard avoidance and the offline banner.
- * With `scroll`, the content scrolls inside a `gutter` ('list' or 'form'). `ground` is 'page', 'grouped' or 'wash'.
+ * With `scroll`, the content scrolls inside a `gutter` ('list' or 'form'), from the top for each new `scrollKey`.
+ * `ground` is 'page', 'grouped' or 'wash'.
  */
 export const Screen = ({
   header,
   footer,
   scroll,
+  scrollKey,
   gutter = 'list',
   ground = 'page',
   onRefresh,
@@ -62,6 +64,7 @@ export const Screen = ({
         )}
         {scroll ? (
           <ScrollView
+            key={scrollKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

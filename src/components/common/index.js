@@ -4,6 +4,7 @@ export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
+export { ChoiceRow } from './ChoiceRow';
 export { EmptyState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { FieldFrame } from './FieldFrame';

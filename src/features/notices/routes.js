@@ -1,1 +1,3 @@
-export const noticeRoutes = [];
+import { NoticesScreen } from './screens/NoticesScreen';
+
+export const noticeRoutes = [{ name: 'Notices', component: NoticesScreen }];

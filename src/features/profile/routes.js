@@ -1,1 +1,7 @@
-export const profileRoutes = [];
+import { EditProfileScreen } from './screens/EditProfileScreen';
+import { PreferencesScreen } from './screens/PreferencesScreen';
+
+export const profileRoutes = [
+  { name: 'EditProfile', component: EditProfileScreen },
+  { name: 'Preferences', component: PreferencesScreen },
+];

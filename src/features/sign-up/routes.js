@@ -1,1 +1,3 @@
-export const signUpRoutes = [];
+import { SignUpScreen } from './screens/SignUpScreen';
+
+export const signUpRoutes = [{ name: 'SignUp', component: SignUpScreen }];

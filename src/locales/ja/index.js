@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { chat } from './chat';
 import { common } from './common';
+import { documents } from './documents';
 import { events } from './events';
 import { groups } from './groups';
 import { legal } from './legal';
@@ -17,6 +18,7 @@ export const ja = {
   auth,
   chat,
   common,
+  documents,
   events,
   groups,
   legal,

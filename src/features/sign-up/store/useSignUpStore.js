@@ -8,6 +8,8 @@ export const useSignUpStore = createStoredStore(
   () => NO_DRAFT,
 );
 
+export const goToStep = step => useSignUpStore.setState({ step });
+
 export const discardDraft = () => useSignUpStore.setState(NO_DRAFT);
 
 export const openDraftFor = async email => {

@@ -1,0 +1,6 @@
+import { api } from './api';
+
+export const companyQuery = {
+  queryKey: ['company'],
+  queryFn: ({ signal }) => api.get('/company', { signal }),
+};
