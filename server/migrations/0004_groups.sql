@@ -157,3 +157,9 @@ WHERE state = 'pending';
 CREATE INDEX ON reservations (user_id, event_id);
 CREATE INDEX ON reservations (expires_at);
 CREATE INDEX ON reservations (group_id) WHERE state = 'pending';
+
+-- The latest moment given out for a job's call to the provider.
+CREATE UNLOGGED TABLE provider_pace (
+  is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
+  turn_at timestamptz NOT NULL
+);

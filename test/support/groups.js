@@ -36,3 +36,38 @@ export const formGroup = async (
 /** A member's payment history, newest first. */
 export const paymentsOf = async member =>
   (await member.must.get('/me/payments')).items;
+
+/** The state of each member's latest payment. */
+export const feeStates = members =>
+  Promise.all(members.map(async one => (await paymentsOf(one))[0]?.state));
+
+/** The provider's own record of a member's intents, oldest first. */
+export const intentsOf = async ({ db, provider }, member) => {
+  const { paymentCustomerId } = await db.one(
+    'SELECT payment_customer_id FROM users WHERE id = $1',
+    [member.id],
+  );
+  return (await provider.ledger()).filter(
+    intent => intent.customerId === paymentCustomerId,
+  );
+};
+
+export const intentStates = async (server, member) =>
+  (await intentsOf(server, member)).map(intent => intent.state);
+
+/** The kinds of notice in a member's inbox, newest first. */
+export const noticeKindsOf = async member =>
+  (await member.must.get('/me/notices')).items.map(notice => notice.kind);
+
+const act = verb => (member, group, body, headers) =>
+  member.post(`/groups/${group.id}/${verb}`, body, headers);
+
+// These give the whole reply, refusals included.
+export const join = (member, group, key) =>
+  act('join')(member, group, undefined, key && { 'idempotency-key': key });
+export const leave = act('leave');
+export const cancel = act('cancel');
+export const payAgain = act('pay');
+
+export const viewGroup = (member, group) =>
+  member.must.get(`/groups/${group.id}`);

@@ -1,4 +1,5 @@
 import { isLive, seatProblem, startProblem } from '@genchi/domain/groups';
+import { GROUP_TIMES, meetTimeProblem } from '@genchi/domain/groupTimes';
 
 const STATUS_PROBLEMS = {
   warned: 'warning_unread',
@@ -21,8 +22,11 @@ const readStanding = ({ db }, { member, event, group }) =>
   );
 
 const PROBLEMS = {
-  start: ({ event }, { seatGroupId }, now) =>
-    startProblem(event, now) || (seatGroupId && 'already_in_group'),
+  // The event can move while a hold is placed; the time that the hold takes is not counted against it.
+  start: ({ event, draft }, { seatGroupId }, now) =>
+    startProblem(event, now) ||
+    (seatGroupId && 'already_in_group') ||
+    meetTimeProblem(draft, event, now - GROUP_TIMES.reservationLifetime),
   // Blocks come first, so that nothing else gives away a group that one hides.
   join: ({ group }, { hasBlocked, isBlocked, seatGroupId }, now) =>
     (hasBlocked && 'blocked') ||
@@ -35,7 +39,7 @@ const PROBLEMS = {
 };
 
 /**
- * Judges a member's wish to start, join or pay, given the locked `{ member, event, group }`.
+ * Judges a member's wish to start, join or pay, given the locked member, event and group (or its draft).
  * `problem` is the error code that stands in the way, if any.
  */
 export const judge = async (tx, purpose, locked) => {

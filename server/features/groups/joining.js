@@ -36,6 +36,7 @@ const refusalFor = async (tx, reservation, { group, ...locked }) => {
   // This member's place is already kept, so others' reservations are no obstacle.
   const { problem } = await judge(tx, reservation.purpose, {
     ...locked,
+    draft: reservation.draft,
     group: group && { ...group, reservedCount: 0 },
   });
   return problem;

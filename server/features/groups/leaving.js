@@ -16,7 +16,7 @@ const FEE_KEPT = 'left_late';
 
 /** The payment reason for a member who leaves of their own accord. */
 export const reasonForLeaving = (group, seat, now) => {
-  if (!group.confirmedAt) {
+  if (!group.confirmedAt || group.confirmedAt > now) {
     return 'left_before_confirmation';
   }
   if (leaveOutcome(group, seat, now) === 'no_refund') {

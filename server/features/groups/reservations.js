@@ -126,7 +126,7 @@ export const reserve = async (tx, request) => {
   }
 
   const [group] = await lockGroupsOf(tx, event, [groupId]);
-  const verdict = await judge(tx, purpose, { member, event, group });
+  const verdict = await judge(tx, purpose, { member, event, group, draft });
   if (purpose === 'join' && verdict.isSeated) {
     return { state: 'fulfilled', groupId };
   }

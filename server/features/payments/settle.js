@@ -4,6 +4,7 @@ import { addJobs } from '../../platform/jobs.js';
 import { checkPayment, recordAnswer } from './answers.js';
 import { placeHold } from './holds.js';
 import { readPayment } from './ledger.js';
+import { awaitProviderTurn } from './pace.js';
 import { chaseFailedCharge, renewLapsedHold } from './unpaidFees.js';
 
 const LONGEST_REPLY_DELAY = 2 * SECOND;
@@ -85,6 +86,7 @@ const flagIfStuck = ({ db, clock }, paymentId) =>
 
 /** A payment's job: takes its next steps or, if it has none, asks the provider what has changed. */
 export const settlePayment = async (services, { paymentId }) => {
+  await awaitProviderTurn(services);
   const payment = await readPayment(services, paymentId);
   try {
     await advance(
