@@ -127,3 +127,8 @@ CREATE TABLE audit_entries (
 
 CREATE INDEX ON audit_entries (subject_id, id);
 CREATE INDEX ON audit_entries (operator_id, id);
+
+-- For the console's chart of groups per day.
+CREATE INDEX ON groups (created_at);
+CREATE INDEX ON groups (confirmed_at);
+CREATE INDEX ON groups (closed_at) WHERE status = 'cancelled';

@@ -1,1 +1,4 @@
-export const patrol = {};
+import { noticeKinds } from './noticeKinds.js';
+import { routes } from './routes.js';
+
+export const patrol = { routes, noticeKinds };

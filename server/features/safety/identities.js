@@ -2,6 +2,7 @@ import { SANCTION_STATUS } from '@genchi/domain/safety';
 import { keyedHash } from '../../platform/keyedHash.js';
 import { lockAccounts } from './accountLocks.js';
 import { refreshCase } from './cases.js';
+import { readSanction } from './sanctions.js';
 
 // How Genchi recognises someone who deleted a reported or sanctioned account, or opens a second one.
 
@@ -51,11 +52,8 @@ export const findEarlierAccount = async (tx, email) => {
     return null;
   }
   await lockAccounts(tx, [retained.userId]);
-  const inForce = await tx.db.one(
-    'SELECT action FROM decisions WHERE user_id = $1 AND in_force',
-    [retained.userId],
-  );
-  return { id: retained.userId, sanction: inForce?.action };
+  const sanction = await readSanction(tx, retained.userId);
+  return { id: retained.userId, sanction: sanction?.action };
 };
 
 const INHERITANCE = [

@@ -1,0 +1,39 @@
+import {
+  REPORT_REASONS,
+  REPORT_SUBJECTS,
+  SANCTIONS,
+} from '@genchi/domain/safety';
+import {
+  choice,
+  id,
+  instant,
+  nullable,
+  shape,
+  text,
+} from '../../platform/schemas.js';
+
+export const serial = { type: 'string', pattern: '^\\d{1,15}$' };
+
+export const reason = choice(REPORT_REASONS);
+
+export const reportFields = {
+  id,
+  reporterId: id,
+  targetUserId: id,
+  subject: choice(REPORT_SUBJECTS),
+  groupId: nullable(id),
+  messageId: nullable(id),
+  reason,
+  details: text,
+  state: choice(['open', 'actioned', 'dismissed']),
+  createdAt: instant,
+};
+
+export const sanction = nullable(
+  shape({
+    id: serial,
+    action: choice(SANCTIONS),
+    note: text,
+    createdAt: instant,
+  }),
+);
