@@ -13,5 +13,5 @@ const readOne =
 export const findListing = readOne('SELECT * FROM events WHERE id = $1');
 
 export const lockListing = readOne(
-  'SELECT * FROM events WHERE id = $1 FOR UPDATE',
+  'SELECT * FROM events WHERE id = $1 FOR NO KEY UPDATE',
 );

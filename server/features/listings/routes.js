@@ -9,12 +9,16 @@ import {
   id,
   idParams,
   instant,
+  integer,
   pageOf,
   shape,
   text,
 } from '../../platform/schemas.js';
+import { countEventImpact } from '../groups/eventChanges.js';
 import { searchListings } from '../search/searchEvents.js';
 import { addListing, copyListing } from './addListings.js';
+import { cancelListing, editListing } from './changeListing.js';
+import { findListing } from './findListing.js';
 import { importRoutes } from './import/routes.js';
 import { listingFields, listingSchema } from './schemas.js';
 
@@ -85,5 +89,64 @@ export const routes = (app, services) => {
     },
     ({ user, params, body }) =>
       copyListing(services, user.id, params.id, body.dates),
+  );
+
+  app.get(
+    '/operator/events/:id',
+    {
+      config,
+      schema: {
+        summary:
+          'A listing, and the groups and payments that changing it would touch',
+        params: idParams,
+        response: {
+          200: shape({
+            ...listingSchema.properties,
+            impact: shape({
+              groups: integer,
+              members: integer,
+              heldPayments: integer,
+              capturedPayments: integer,
+            }),
+          }),
+        },
+      },
+    },
+    async ({ params }) => {
+      const [listing, impact] = await Promise.all([
+        findListing(services, params.id),
+        countEventImpact(services, params.id),
+      ]);
+      return { ...listing, impact };
+    },
+  );
+
+  app.patch(
+    '/operator/events/:id',
+    {
+      config,
+      schema: {
+        summary: 'Edit a listing; its groups move with it',
+        params: idParams,
+        body: shape(listingFields),
+        response: { 200: listingSchema },
+      },
+    },
+    ({ user, params, body }) => editListing(services, user.id, params.id, body),
+  );
+
+  app.post(
+    '/operator/events/:id/cancel',
+    {
+      config,
+      schema: {
+        summary: 'Cancel an event and its groups, and return every fee',
+        params: idParams,
+        body: shape({ note: text }),
+        response: { 200: listingSchema },
+      },
+    },
+    ({ user, params, body }) =>
+      cancelListing(services, user.id, params.id, body),
   );
 };
