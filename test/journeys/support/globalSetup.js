@@ -1,0 +1,5 @@
+import { buildPages } from '../../../dev/preview/build.js';
+
+export default async () => {
+  await buildPages();
+};
