@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, useRef } from 'react';
 
-/** Open for as long as it is rendered. Escape calls `onClose`. */
-export const Dialog = ({ title, wide, onClose, children }) => {
+/** Open for as long as it is rendered. Escape calls `onClose`, unless `keepOpen` guards typed text. */
+export const Dialog = ({ title, wide, keepOpen, onClose, children }) => {
   const titleId = useId();
   const element = useRef(null);
 
@@ -17,7 +17,9 @@ export const Dialog = ({ title, wide, onClose, children }) => {
       ref={element}
       className={wide ? 'wide' : undefined}
       aria-labelledby={titleId}
-      onCancel={onClose}
+      onCancel={event =>
+        keepOpen && event.cancelable ? event.preventDefault() : onClose()
+      }
     >
       <div className="stack">
         <h2 id={titleId}>{title}</h2>

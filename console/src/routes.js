@@ -1,0 +1,4 @@
+import { ImportPage } from './pages/ImportPage.jsx';
+import './import.css';
+
+export const routes = [{ path: 'import', Component: ImportPage }];

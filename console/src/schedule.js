@@ -1,0 +1,45 @@
+import { eventDetailsInput, spanProblem } from '@genchi/domain/events';
+import { problem } from '@genchi/domain/fields';
+import { japanDay, startOfJapanDay } from '@genchi/domain/time';
+import {
+  formatClock,
+  instantOn,
+  parseTypedClock,
+  parseTypedDay,
+} from '@genchi/domain/typedDates';
+import { array, object, string } from 'yup';
+
+// Forms show an event as a day and two times on Japan's clock, where the API has two instants.
+
+const typedField = (parse, code) =>
+  string().test(code, problem(code), (text = '') => parse(text) !== null);
+
+const dayField = typedField(parseTypedDay, 'invalid_date');
+const clockField = typedField(parseTypedClock, 'invalid_time');
+
+export const eventFormInput = eventDetailsInput.shape({
+  day: dayField,
+  start: clockField,
+  end: clockField.test('span', (end, { parent, createError }) => {
+    const clocks = [parent.start, end].map(parseTypedClock);
+    const message = !clocks.includes(null) && spanProblem(...clocks);
+    return !message || createError({ message });
+  }),
+});
+
+export const copyFormInput = object({
+  dates: array(eventFormInput.pick(['day', 'start', 'venueName', 'area'])),
+});
+
+export const scheduleOf = ({ startsAt, endsAt }) => {
+  const day = japanDay(startsAt);
+  const clockAt = instant =>
+    formatClock(new Date(instant) - startOfJapanDay(day));
+  return { day, start: clockAt(startsAt), end: clockAt(endsAt) };
+};
+
+export const withInstants = ({ day, start, end, ...details }) => ({
+  ...details,
+  startsAt: instantOn(day, parseTypedClock(start)),
+  endsAt: end && instantOn(day, parseTypedClock(end)),
+});
