@@ -20,15 +20,6 @@ export const ART = {
   ink: '#160C2B',
 };
 
-export const PENLIGHT_COLORS = [
-  ART.pink,
-  ART.yellow,
-  ART.mint,
-  ART.sky,
-  ART.lilac,
-  ART.orange,
-];
-
 /** A lighting plan for event artwork: the sky from top to horizon, and two lights that show against it. */
 export const LIGHTING_PLANS = [
   { top: ART.plum, horizon: ART.coral, lights: [ART.yellow, ART.blush] },

@@ -1,5 +1,6 @@
 import { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { ART } from '../../constants/artPalette';
+import { times } from './dice';
 import { useSvgId } from './useSvgId';
 
 /** Puts a part that is drawn around its own origin somewhere in a picture. */
@@ -67,3 +68,18 @@ export const Sky = ({ top, horizon, width, height }) => {
     </>
   );
 };
+
+const rays = (count, from, to) =>
+  times(count, at => {
+    const angle = (at / count) * 2 * Math.PI;
+    const point = radius =>
+      `${(radius * Math.sin(angle)).toFixed(1)} ${(radius * Math.cos(angle)).toFixed(1)}`;
+    return `M${point(from)}L${point(to)}`;
+  }).join('');
+
+export const Firework = ({ color, ...place }) => (
+  <Place {...place}>
+    <Stroke d={rays(16, 17, 29) + rays(16, 36, 36.5)} color={color} width={3} />
+    <Stroke d={rays(8, 5, 11)} color={ART.white} width={2.5} />
+  </Place>
+);
