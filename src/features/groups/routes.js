@@ -1,1 +1,13 @@
-export const groupRoutes = [];
+import { ConfirmFeeScreen } from './screens/ConfirmFeeScreen';
+import { GroupDetailScreen } from './screens/GroupDetailScreen';
+import { StartGroupScreen } from './screens/StartGroupScreen';
+
+export const groupRoutes = [
+  {
+    name: 'GroupDetail',
+    component: GroupDetailScreen,
+    getId: ({ params }) => params.groupId,
+  },
+  { name: 'ConfirmFee', component: ConfirmFeeScreen },
+  { name: 'StartGroup', component: StartGroupScreen },
+];

@@ -38,10 +38,10 @@ export const groups = {
       'Tap a member to see their profile, or to report or block them.',
     starter: 'Starter',
     you: 'You',
+    deleted: 'Deleted user',
     terms: 'Fee and cancellation',
     yourFee: 'Your fee',
-    belowMinimum:
-      'There are fewer than three of you now. The group stays confirmed.',
+    belowMinimum: 'Fewer than three members remain. The group stays confirmed.',
     completed: 'This meetup is over. Thank you for coming.',
   },
   cancelled: {
@@ -76,15 +76,14 @@ export const groups = {
     joinsClose: 'Joining closes',
     refund: 'Refunds',
     refundBefore: 'Leave before {{time}}',
-    refundRule: 'The fee is refunded in full until then, and not from then on.',
+    refundRule:
+      'The fee is refunded in full until then, and not from then on. Leaving before the group is confirmed costs nothing.',
     noRefund: 'No refund once confirmed',
-    noRefundRule: 'Refunds for this meetup ended on {{time}}.',
-    freeUntilConfirmed: 'Leaving before the group is confirmed costs nothing.',
+    noRefundRule:
+      'Refunds for this meetup ended on {{time}}. Leaving before the group is confirmed costs nothing.',
   },
   fee: {
     title: 'Confirm the fee',
-    meetup: 'Meetup',
-    card: 'Card',
     changeCard: 'Change card',
     total: 'Total, tax included',
     finalAtOnce:

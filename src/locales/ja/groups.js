@@ -33,6 +33,7 @@ export const groups = {
       'メンバーをタップすると、プロフィールの確認や通報・ブロックができます。',
     starter: '作成者',
     you: 'あなた',
+    deleted: '退会したユーザー',
     terms: '参加費とキャンセル',
     yourFee: 'お支払い状況',
     belowMinimum: 'メンバーが3人未満になりました。グループは成立したままです。',
@@ -71,15 +72,14 @@ export const groups = {
     joinsClose: '募集の締め切り',
     refund: 'キャンセル・返金',
     refundBefore: '{{time}}より前の退出',
-    refundRule: '全額を返金します。それ以降の退出は返金できません。',
+    refundRule:
+      '全額を返金します。それ以降の退出は返金できません。成立前の退出は無料です。',
     noRefund: '成立後は返金できません',
-    noRefundRule: '返金の受付は{{time}}に終了しました。',
-    freeUntilConfirmed: '成立前の退出は無料です。',
+    noRefundRule:
+      '返金の受付は{{time}}に終了しました。成立前の退出は無料です。',
   },
   fee: {
     title: 'お申し込みの確認',
-    meetup: '集合',
-    card: 'お支払い方法',
     changeCard: 'カードを変更',
     total: '合計（税込）',
     finalAtOnce:

@@ -2,11 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { fetchGroup } from '../../../services/groups';
 import { queryClient, refreshTopics } from '../../../services/queryClient';
 
+export const MY_GROUPS_KEY = ['myGroups', 'list'];
+
 const groupKey = groupId => ['group', groupId];
 
 const findInMyGroups = groupId =>
   queryClient
-    .getQueriesData({ queryKey: ['myGroups', 'list'] })
+    .getQueriesData({ queryKey: MY_GROUPS_KEY })
     .flatMap(([, list]) => list?.pages ?? [])
     .flatMap(page => page.items)
     .find(group => group.id === groupId);
