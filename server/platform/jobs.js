@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { Logger, parseCronItems, run } from 'graphile-worker';
+import pRetry from 'p-retry';
 import { createPool } from './database.js';
 
 const CONCURRENT_JOBS = 10;
@@ -71,6 +73,30 @@ const queueLogger = log =>
     }
   });
 
+// A runner that loses the database stops for good, so another takes its place.
+const keepRunning = async options => {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const stopAsked = once(signal, 'abort');
+  const supervise = async runner => {
+    await Promise.race([runner.promise, stopAsked]);
+    return signal.aborted
+      ? runner.stop()
+      : supervise(
+          await pRetry(() => run(options), {
+            forever: true,
+            factor: 1,
+            signal,
+          }),
+        );
+  };
+  const ended = Promise.allSettled([supervise(await run(options))]);
+  return async () => {
+    stopping.abort();
+    await ended;
+  };
+};
+
 /** Starts this process's share of the job queue, and returns what stops it. */
 export const startJobs = async (services, features) => {
   const { settings, log } = services;
@@ -91,10 +117,12 @@ export const startJobs = async (services, features) => {
     size: QUEUE_CONNECTIONS,
     log,
   });
-  const runner = await run({
+  const stopRunning = await keepRunning({
     pgPool,
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
+    // Unbatched, a job that ends while the database is away would end the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: queueLogger(log),
     taskList: Object.fromEntries(
       tasks.map(([name, task]) => [name, payload => task(services, payload)]),
@@ -110,7 +138,7 @@ export const startJobs = async (services, features) => {
   await addJobs(services, 'sweep', [{}], { keyOf: () => 'sweep' });
 
   return async () => {
-    await runner.stop();
+    await stopRunning();
     await pgPool.end();
   };
 };
