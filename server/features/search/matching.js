@@ -5,6 +5,8 @@ import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 const ROWS = PAGE_SIZE + 1;
 // Past this many, a further token costs more to look up than it rules out.
 const MAX_PIECES = 4;
+// As a subquery, so that the planner counts on stopping early and keeps to the date index.
+const GLANCE = '(SELECT 100)';
 
 /**
  * A parameter that the planner cannot see into. Given the values, PostgreSQL would plan
@@ -50,14 +52,28 @@ const matchesBeyondCursor = ({ beyond }) => `coalesce(
   folded LIKE ALL (${PATTERNS}) AND (cardinality(${LABELS}) = 0 OR ${LABELS} <@ ARRAY[area, category])
   AND (starts_at, event_id) ${beyond} ${REACHED}, true)`;
 
-const firstMatches = (source, count, { direction, condition }) => `ARRAY(
-  SELECT event_id FROM ${source} found
-  WHERE starts_at BETWEEN ${EARLIEST} AND ${LATEST}
-    AND ${matchesBeyondCursor(direction)} AND ${condition}
-  ORDER BY starts_at ${direction.order}, event_id ${direction.order} LIMIT ${count})`;
+const inDateOrder = ({ direction: { order } }) =>
+  `ORDER BY starts_at ${order}, event_id ${order}`;
 
+const isInSpan = ({ condition }) =>
+  `starts_at BETWEEN ${EARLIEST} AND ${LATEST} AND ${condition}`;
+
+const firstMatches = (source, count, search) => `ARRAY(
+  SELECT event_id FROM ${source} found
+  WHERE ${isInSpan(search)} AND ${matchesBeyondCursor(search.direction)} AND ${search.lookUp}
+  ${inDateOrder(search)} LIMIT ${count})`;
+
+// Mentions TERMS because PostgreSQL refuses a parameter that a statement never uses.
 const walkDates = search =>
   `CASE WHEN ${TERMS} = '{}' THEN ${firstMatches('event_search', ROWS, search)} END`;
+
+const nearestEvents = search => `(
+  SELECT * FROM event_search WHERE ${isInSpan(search)} ${inDateOrder(search)} LIMIT ${GLANCE})`;
+
+// A very common word fills the page from the next few events, however many a week holds.
+const glance = search => `coalesce((
+  SELECT ids FROM (SELECT ${firstMatches(nearestEvents(search), ROWS, search)} OFFSET 0) glance (ids)
+  WHERE cardinality(ids) = ${ROWS}), '{}')`;
 
 // OFFSET 0 keeps the planner off the date index.
 const CANDIDATES_OF_WEEK = `(
@@ -70,11 +86,10 @@ const listedWeeks = ({ order }) => `ARRAY(
   SELECT week FROM search_weeks WHERE week BETWEEN (SELECT search_week($4)) AND (SELECT search_week($5))
   ORDER BY week ${order})`;
 
-// Asks the index for one week at a time until the page is full, so a common word reads one week's
-// matches and a rare one reads next to nothing.
+// Asks the index for one week at a time until the page is full.
 const walkWeeks = search => `(
   WITH RECURSIVE walk (weeks, pieces, step, ids) AS (
-    SELECT ${listedWeeks(search.direction)}, ${piecesOf(TERMS)} || ${LABELS}, 1, '{}'::uuid[]
+    SELECT ${listedWeeks(search.direction)}, ${piecesOf(TERMS)} || ${LABELS}, 1, ${glance(search)}
     UNION ALL
     SELECT weeks, pieces, step + 1,
       ids || ${firstMatches(CANDIDATES_OF_WEEK, `${ROWS} - cardinality(ids)`, search)}
@@ -83,13 +98,18 @@ const walkWeeks = search => `(
 
 /**
  * Makes a function that gives one page of matching events, by start and then id.
- * `columns` reads from `events`, `condition` from the event_search row `found`,
- * and both take the call's `values` from $8 on.
+ * `columns` reads from `events`. `condition` tests the event_search row `found`, and `lookUp`,
+ * which may read other tables, tests it once it matches. All take the call's `values` from $8 on.
  */
-export const eventFinder = ({ columns, condition, direction = FORWARDS }) => {
+export const eventFinder = ({
+  columns,
+  condition,
+  lookUp = 'true',
+  direction = FORWARDS,
+}) => {
   const [byDate, byToken] = [walkDates, walkWeeks].map(
     walk => `SELECT ${columns} FROM events
-      WHERE id = ANY (${walk({ direction, condition })}::uuid[])
+      WHERE id = ANY (${walk({ direction, condition, lookUp })}::uuid[])
       ORDER BY starts_at ${direction.order}, id ${direction.order}`,
   );
 

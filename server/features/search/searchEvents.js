@@ -13,13 +13,14 @@ const earliestStillOnAt = instant => new Date(instant - MAX_EVENT_HOURS * HOUR);
 
 const lastInstantOf = day => new Date(startOfJapanDay(day).getTime() + DAY - 1);
 
-const memberFinder = condition =>
+const memberFinder = lookUp =>
   eventFinder({
     columns: listedEventColumns(VIEWER, NOW),
-    condition: `NOT is_cancelled AND ends_at > ${SINCE} AND ${condition}`,
+    condition: `NOT is_cancelled AND ends_at > ${SINCE}`,
+    lookUp,
   });
 
-const findAny = memberFinder('true');
+const findAny = memberFinder();
 const findWithOpenSeats = memberFinder(
   `EXISTS (SELECT FROM groups WHERE groups.event_id = found.event_id AND ${isOpenTo(VIEWER, NOW)})`,
 );
