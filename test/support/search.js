@@ -11,3 +11,10 @@ export const eventsFound = async (member, query) => {
 
 export const titlesFound = async (member, query) =>
   (await eventsFound(member, query)).map(({ title }) => title);
+
+/** A member's notices of one kind, oldest first, once every job has run. */
+export const newsFor = async (server, member, kind) => {
+  await server.drainJobs();
+  const { items } = await member.must.get('/me/notices');
+  return items.filter(notice => notice.kind === kind).reverse();
+};
