@@ -8,7 +8,7 @@ export const events = {
   moreArtists_other: 'Show {{count}} more artists',
   groups: 'Groups',
   partFilter: 'Meetup part',
-  part: { any: 'All', before: 'Before', after: 'After', whole: 'Whole event' },
+  anyPart: 'All',
   noGroups: 'No groups yet',
   noGroupsForPart: 'No groups for this part yet',
   noGroupsHint: 'Start one, and other fans can join you.',

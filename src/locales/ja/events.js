@@ -6,7 +6,7 @@ export const events = {
   moreArtists: 'ほか{{count}}組を表示',
   groups: 'グループ',
   partFilter: '集まるタイミング',
-  part: { any: 'すべて', before: '開演前', after: '終演後', whole: '通し' },
+  anyPart: 'すべて',
   noGroups: 'グループはまだありません',
   noGroupsForPart: '該当するグループはありません',
   noGroupsHint: 'グループを作って仲間を募りましょう。',

@@ -9,9 +9,9 @@ export const PartFilter = ({ value, onChange }) => {
     <Shelf role="radiogroup" aria-label={t('partFilter')}>
       {[null, ...PARTS].map(part => (
         <Chip
-          key={part}
+          key={String(part)}
           role="radio"
-          label={t(`part.${part ?? 'any'}`)}
+          label={part ? t(`groups:part.${part}`) : t('anyPart')}
           selected={part === value}
           onPress={() => onChange(part)}
         />

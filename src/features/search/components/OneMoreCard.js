@@ -22,7 +22,7 @@ export const OneMoreCard = ({ group }) => {
       <View style={styles.group}>
         <Text variant="smallBold">
           {t('meeting', {
-            part: t(`events:part.${group.part}`),
+            part: t(`groups:part.${group.part}`),
             time: dateText(group.meetAt, 'time'),
           })}
         </Text>
