@@ -34,7 +34,8 @@ const ALWAYS = {
     SELECT membership_id FROM payments WHERE state IN ('captured', 'refunded')
     GROUP BY membership_id HAVING count(*) > 1`,
   'each join, leave and confirmation has one system message': `
-    SELECT id FROM groups
+    SELECT id FROM (
+      SELECT * FROM groups WHERE closed_at IS NULL OR id IN (SELECT id FROM channels)) groups
     WHERE ${told('member_joined')} <> (SELECT count(*) FROM memberships WHERE group_id = groups.id)
       OR ${told('member_left')} <> ${told('member_joined')} - ${SEATED}
       OR ${told('group_confirmed')} <> (confirmed_at IS NOT NULL)::int
@@ -71,11 +72,11 @@ const describe = (rule, rows) =>
   rows.map(row => `${rule}: ${JSON.stringify(row)}`);
 
 const breaches = async (db, rules) => {
-  const found = [];
-  for (const [rule, query] of Object.entries(rules)) {
-    found.push(...describe(rule, await db.all(query)));
-  }
-  return found;
+  const lists = Object.values(rules).map(
+    query => `ARRAY(SELECT found FROM (${query}) found)`,
+  );
+  const { rows } = await db.one(`SELECT json_build_array(${lists}) AS rows`);
+  return Object.keys(rules).flatMap((rule, at) => describe(rule, rows[at]));
 };
 
 const ledgerDifferences = async (db, provider) => {

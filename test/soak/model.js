@@ -1,0 +1,27 @@
+import { randomInt } from 'node:crypto';
+import { parseArgs } from 'node:util';
+import { runModel } from '../model/runModel.js';
+
+// A history mostly waits for its database, so several are played side by side.
+const DATABASES = 4;
+
+const { values } = parseArgs({
+  options: {
+    seed: { type: 'string', default: String(randomInt(2 ** 31)) },
+    steps: { type: 'string', default: '80000' },
+  },
+});
+
+console.log(`Playing ${values.steps} steps from seed ${values.seed}.`);
+const tally = {};
+await Promise.all(
+  Array.from({ length: DATABASES }, (_, at) =>
+    runModel({
+      seed: Number(values.seed) + at,
+      steps: values.steps / DATABASES,
+      tally,
+    }),
+  ),
+);
+console.table(Object.fromEntries(Object.entries(tally).sort()));
+console.log(`No violation in ${tally.operations} operations.`);
