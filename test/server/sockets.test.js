@@ -137,6 +137,17 @@ test('a session revoked during the handshake keeps no socket', async () => {
   expect(io.of('/').sockets.size).toBe(0);
 });
 
+test("a peer's payloads arrive at every size around NOTIFY's limit", async () => {
+  const socket = await (await serve()).connect('a');
+  const peer = createSocketServer(createServer(), { settings, log });
+  const payloads = times(300, (_, extra) => 'x'.repeat(7750 + extra));
+  payloads.forEach(payload => peer.io.to(userRoom('a')).emit('news', payload));
+
+  await eventually(() =>
+    expect(socket.heard('news').length).toBe(payloads.length),
+  ).finally(peer.close);
+});
+
 test('closing straight after starting leaves no database connection', async () => {
   await createSocketServer(createServer(), { settings, log }).close();
 
