@@ -25,6 +25,6 @@ export default {
     // Stack traces stay readable without the cost of source maps.
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: { input: [here('phone.html')] },
+    rolldownOptions: { input: [here('index.html'), here('phone.html')] },
   },
 };

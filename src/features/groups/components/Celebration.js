@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +41,7 @@ export const Celebration = ({ group: { members, event }, onChat, onClose }) => {
   useEffect(() => {
     spread.value = withSpring(1, SPRING);
   }, [spread]);
-  useBackButton(true, onClose);
+  useBackButton(useIsFocused(), onClose);
 
   const middle = (members.length - 1) / 2;
   const step = FAN_ANGLE / Math.max(members.length - 1, 2.4);

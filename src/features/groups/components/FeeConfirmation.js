@@ -1,5 +1,5 @@
 import { FEE_YEN } from '@genchi/domain/limits';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -54,7 +54,7 @@ export const FeeConfirmation = ({ group, action, send, onPaid, onBack }) => {
   });
 
   const goBackUnlessPaying = () => payment.busy || onBack();
-  useBackButton(true, goBackUnlessPaying);
+  useBackButton(useIsFocused(), goBackUnlessPaying);
 
   const changeCard = {
     title: t('fee.changeCard'),

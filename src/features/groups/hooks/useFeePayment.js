@@ -10,10 +10,9 @@ import {
 import { askForPushOnce } from '../../../services/push';
 import { keepGroup, refreshGroups } from './useGroup';
 
-const UNANSWERED = ['offline', 'no_reply', 'rate_limited'];
-
+// Being told to slow down says nothing about an earlier try whose reply was lost.
 const isFinalAnswer = ({ code }) =>
-  !UNANSWERED.includes(code) && ERRORS[code]?.status < 500;
+  ERRORS[code]?.status < 500 && code !== 'rate_limited';
 
 const passChallenge = async ({ reservationId, ...action }) => {
   if (!(await device.cardSheet.authenticate(action))) {
