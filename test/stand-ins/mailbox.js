@@ -27,6 +27,8 @@ export const openMailbox = async () => {
         done();
       }, done),
   });
+  // A sender may vanish in mid-message.
+  smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
 
   const list = to =>
@@ -39,7 +41,6 @@ export const openMailbox = async () => {
       list(to)
         .map(mail => mail.text.match(/\b\d{6}\b/)?.[0])
         .find(Boolean),
-    empty: () => received.splice(0),
     setDown: down => {
       isDown = down;
     },
