@@ -12,7 +12,6 @@ import { toPlainWidth } from './text.js';
 import { japanDay } from './time.js';
 import { parseTypedDay } from './typedDates.js';
 
-const EARLIEST_BIRTH_DATE = '1900-01-01';
 const MAX_EMAIL_LENGTH = 254;
 
 /** Whole years on today's date in Japan. Someone born on 29 February ages on 1 March. */
@@ -40,7 +39,7 @@ const birthDateProblem = (day, now) => {
   if (!day) {
     return 'required';
   }
-  if (!parseTypedDay(day) || day < EARLIEST_BIRTH_DATE || day > japanDay(now)) {
+  if (!parseTypedDay(day) || day > japanDay(now)) {
     return 'invalid_date';
   }
   return ageAt(day, now) < MINIMUM_AGE ? 'underage' : null;

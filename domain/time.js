@@ -8,6 +8,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+const EARLIEST_YEAR = 1900;
 const DAY_FORMAT = 'YYYY-MM-DD';
 const JAPANESE_WEEKDAYS = '日月火水木金土';
 
@@ -40,10 +41,10 @@ export const inJapan = instant => moment.tz(instant, JAPAN_ZONE);
 /** The day in Japan on which an instant falls, as YYYY-MM-DD. */
 export const japanDay = instant => inJapan(instant).format(DAY_FORMAT);
 
-/** When a YYYY-MM-DD day begins in Japan, or null if no such day exists. */
+/** When a YYYY-MM-DD day begins in Japan, or null if there has been no such day since 1900. */
 export const startOfJapanDay = day => {
   const start = moment.tz(day, DAY_FORMAT, true, JAPAN_ZONE);
-  return start.isValid() ? start.toDate() : null;
+  return start.year() >= EARLIEST_YEAR ? start.toDate() : null;
 };
 
 export const formatInJapan = (instant, style, language) => {
