@@ -2,11 +2,14 @@ import { HOUR } from '@genchi/domain/time';
 import { listEvent } from './events.js';
 import { signUp } from './people.js';
 
+export const shifted = (instant, ms) =>
+  new Date(new Date(instant).getTime() + ms).toISOString();
+
 /** A group that meets an hour before the show. */
 export const groupInput = (event, overrides) => ({
   eventId: event.id,
   part: 'before',
-  meetAt: new Date(new Date(event.startsAt) - HOUR),
+  meetAt: shifted(event.startsAt, -HOUR),
   meetSpot: 'Gate 3, by the clock',
   capacity: 6,
   note: '',
@@ -55,9 +58,20 @@ export const intentsOf = async ({ db, provider }, member) => {
 export const intentStates = async (server, member) =>
   (await intentsOf(server, member)).map(intent => intent.state);
 
-/** The kinds of notice in a member's inbox, newest first. */
-export const noticeKindsOf = async member =>
-  (await member.must.get('/me/notices')).items.map(notice => notice.kind);
+/** The subjects of the mail that a member has had since signing in, newest first. */
+export const mailSubjects = async (server, member) => {
+  await server.drainJobs();
+  return server.mailbox
+    .list(member.email)
+    .slice(0, -1)
+    .map(mail => mail.subject);
+};
+
+/** The kinds of system message in a group's chat, oldest first. */
+export const systemKinds = async (member, group) =>
+  (await member.must.get(`/channels/${group.id}/messages`)).items
+    .flatMap(message => message.system?.kind ?? [])
+    .reverse();
 
 const act = verb => (member, group, body, headers) =>
   member.post(`/groups/${group.id}/${verb}`, body, headers);

@@ -34,8 +34,8 @@ const PROBLEMS = {
     (seatGroupId && 'already_in_group') ||
     seatProblem(group, now, group.reservedCount),
   pay: ({ group }, { seatGroupId, closedFee }) =>
-    !(isLive(group) && seatGroupId === group.id && closedFee === 'failed') &&
-    'nothing_to_pay',
+    (seatGroupId !== group.id && 'not_found') ||
+    ((!isLive(group) || closedFee !== 'failed') && 'nothing_to_pay'),
 };
 
 /**
