@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { chatRoutes } from '../features/chat/routes';
 import { eventRoutes } from '../features/events/routes';
@@ -14,6 +15,7 @@ import { safetyRoutes } from '../features/safety/routes';
 import { searchRoutes } from '../features/search/routes';
 import { discardDraft } from '../features/sign-up/store/useSignUpStore';
 import { useLiveConnection } from '../hooks/useLiveConnection';
+import { useLinkStore } from '../store/useLinkStore';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +32,21 @@ const ROUTES = [
   ...legalRoutes,
 ];
 
+// The link is followed from above the stack, whose own mounting would undo a move made from inside it.
+const MainStack = () => {
+  const navigation = useNavigation();
+  const destination = useLinkStore(link => link.destination);
+
+  useEffect(() => {
+    if (destination) {
+      useLinkStore.setState({ destination: null });
+      navigation.navigate(destination.name, destination.params);
+    }
+  }, [destination, navigation]);
+
+  return <StackNavigator routes={ROUTES} />;
+};
+
 export const MainNavigator = () => {
   useLiveConnection();
   useIncomingNotices();
@@ -40,7 +57,7 @@ export const MainNavigator = () => {
   }, []);
   return (
     <SanctionGate>
-      <StackNavigator routes={ROUTES} />
+      <MainStack />
       <ReportSheet />
     </SanctionGate>
   );

@@ -1,14 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
 const Stack = createNativeStackNavigator();
 
 const OWN_HEADERS = { headerShown: false };
 
-/** Each route holds the props of a Stack.Screen. The first is where the stack starts. */
-export const StackNavigator = ({ routes }) => (
-  <Stack.Navigator screenOptions={OWN_HEADERS}>
-    {routes.map(route => (
-      <Stack.Screen key={route.name} {...route} />
-    ))}
-  </Stack.Navigator>
-);
+/** The app's root stack. Each route holds the props of a Stack.Screen, and the first is where it starts. */
+export const StackNavigator = ({ routes }) => {
+  const navigation = useNavigation();
+  const [{ name: start }] = routes;
+
+  // A stack inherits the open screens that it shares with the one it replaces, and they would have no way back.
+  useEffect(() => {
+    if (navigation.getRootState().routes[0].name !== start) {
+      navigation.resetRoot({ routes: [{ name: start }] });
+    }
+  }, [navigation, start]);
+
+  return (
+    <Stack.Navigator screenOptions={OWN_HEADERS}>
+      {routes.map(route => (
+        <Stack.Screen key={route.name} {...route} />
+      ))}
+    </Stack.Navigator>
+  );
+};

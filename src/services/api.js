@@ -13,7 +13,7 @@ export const REQUEST_TIMEOUT = 15 * SECOND;
 /** Calls resolve with the reply's body, and reject with a Refusal. */
 export const api = axios.create({ timeout: REQUEST_TIMEOUT });
 
-const authorization = () => {
+export const authorization = () => {
   const { token } = useSessionStore.getState();
   return token ? `Bearer ${token}` : undefined;
 };
@@ -29,7 +29,7 @@ api.interceptors.request.use(config => {
     throw new Refusal('offline');
   }
   config.baseURL = device.apiUrl;
-  config.headers.Authorization = authorization();
+  config.headers.Authorization ??= authorization();
   config.headers['Accept-Language'] = i18n.language;
   return config;
 });

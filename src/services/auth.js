@@ -1,8 +1,6 @@
 import { beginSession, endSession } from '../store/useSessionStore';
 import { keepAccount } from './account';
-import { api } from './api';
-
-const SIGN_OUT_TIMEOUT_MS = 3000;
+import { api, authorization } from './api';
 
 export const requestCode = email => api.post('/auth/code', { email });
 
@@ -16,8 +14,10 @@ export const signIn = async ({ email, code }, prepareSignUp) => {
   await beginSession(token);
 };
 
-/** The phone forgets the session even when the server cannot be told. */
-export const signOut = () =>
+/** The phone forgets the session at once, whether or not the server can be told. */
+export const signOut = () => {
   api
-    .post('/auth/sign-out', {}, { timeout: SIGN_OUT_TIMEOUT_MS })
-    .then(endSession, endSession);
+    .post('/auth/sign-out', {}, { headers: { Authorization: authorization() } })
+    .catch(() => {});
+  return endSession();
+};

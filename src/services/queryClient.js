@@ -17,9 +17,14 @@ export const queryClient = new QueryClient({
 });
 
 /** Fetches again whatever is held under these topics. A topic is the first element of a query key. */
-export const refreshTopics = (...topics) =>
-  queryClient.invalidateQueries({
-    // A block changes who is visible everywhere.
-    predicate: ({ queryKey }) =>
-      topics.includes('blocks') || topics.includes(queryKey[0]),
+export const refreshTopics = async (...topics) => {
+  // A block changes who is visible everywhere.
+  const predicate = ({ queryKey }) =>
+    topics.includes('blocks') || topics.includes(queryKey[0]);
+  // Invalidating restarts a refetch but lets a first fetch run on, and its reply may predate the change.
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: query => query.state.data === undefined && predicate(query),
   });
+  await queryClient.invalidateQueries({ predicate });
+};

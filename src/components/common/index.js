@@ -23,6 +23,7 @@ export { Section } from './Section';
 export { Select } from './Select';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
+export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { Tappable } from './Tappable';
 export { Text } from './Text';

@@ -34,6 +34,7 @@ export const profile = {
   signedInAs: 'Signed in as {{email}}',
   signOut: {
     action: 'Sign out',
+    confirm: 'Sign out now',
     title: 'Sign out?',
     message:
       'You keep your groups. Chats saved on this phone for offline use are erased.',

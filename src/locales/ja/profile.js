@@ -34,6 +34,7 @@ export const profile = {
   signedInAs: '{{email}} でログイン中',
   signOut: {
     action: 'ログアウト',
+    confirm: 'ログアウトする',
     title: 'ログアウトしますか？',
     message:
       '参加中のグループはそのまま残ります。この端末に保存されたチャットは消去されます。',

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native-paper';
-import { ListRow } from '../../../components/common';
+import { SwitchRow } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
 import { useMe } from '../../../hooks/useMe';
 import { editAccount, keepAccount } from '../../../services/account';
@@ -15,18 +14,12 @@ export const PreferenceRow = ({ name }) => {
     value => editAccount({ preferences: { [name]: value } }).then(keepAccount),
     IN_TURN,
   );
-  const title = t(`preferences.switches.${name}.title`);
   return (
-    <ListRow
-      title={title}
+    <SwitchRow
+      title={t(`preferences.switches.${name}.title`)}
       subtitle={t(`preferences.switches.${name}.text`)}
-      right={
-        <Switch
-          aria-label={title}
-          value={save.busy ? save.input : saved}
-          onValueChange={save.run}
-        />
-      }
+      checked={save.busy ? save.input : saved}
+      onChange={save.run}
     />
   );
 };

@@ -32,7 +32,7 @@ export const ProfileScreen = ({ navigation }) => {
       await askToConfirm({
         title: t('signOut.title'),
         message: t('signOut.message'),
-        confirmLabel: t('signOut.action'),
+        confirmLabel: t('signOut.confirm'),
       })
     ) {
       await signOut();
