@@ -10,6 +10,7 @@ import { StackNavigator } from '../../../src/navigation/StackNavigator';
 import { accountQuery } from '../../../src/services/account';
 import { queryClient } from '../../../src/services/queryClient';
 import { startUp } from '../../../src/services/startUp';
+import { useClockStore } from '../../../src/store/useClockStore';
 import {
   endSession,
   useSessionStore,
@@ -141,5 +142,6 @@ afterEach(async () => {
   queryClient.clear();
   onlineManager.setOnline(true);
   hideToast();
+  useClockStore.setState({ offset: 0 });
   Object.assign(socket, { sent: [], answers: {} });
 });

@@ -1,4 +1,5 @@
 import { ERRORS, Refusal } from '@genchi/domain/errors';
+import { waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { api } from '../../../src/services/api';
 
@@ -9,7 +10,16 @@ const readBody = data => (typeof data === 'string' ? JSON.parse(data) : data);
  * `{ body, params, headers }` that returns one or throws a Refusal. Anything unlisted is not found.
  */
 export const scriptServer = replies => {
-  const server = { replies, requests: [] };
+  const server = {
+    replies,
+    requests: [],
+    bodiesSentTo: route =>
+      server.requests
+        .filter(request => request.route === route)
+        .map(request => request.body),
+    asked: route =>
+      waitFor(() => expect(server.bodiesSentTo(route)).not.toHaveLength(0)),
+  };
 
   const answer = request => {
     if (!(request.route in server.replies)) {

@@ -11,7 +11,6 @@ const setConnected = connected => {
 };
 
 const client = {
-  active: true,
   connected: false,
   on: (name, listener) =>
     client.onAny((fired, payload) => fired === name && listener(payload)),
@@ -34,10 +33,15 @@ export const socket = {
   sent: [],
   answers: {},
   open: () => {
+    client.active = true;
     Promise.resolve().then(() => setConnected(true));
     return client;
   },
   receive: (name, payload) => act(async () => fire(name, payload)),
   drop: () => act(async () => setConnected(false)),
+  turnAway: () => {
+    client.active = false;
+    return socket.drop();
+  },
   reconnect: () => act(async () => setConnected(true)),
 };

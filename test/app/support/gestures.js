@@ -1,0 +1,7 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export const tap = async (name, role = 'button') =>
+  fireEventAsync.press(await screen.findByRole(role, { name }));
+
+export const fill = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
