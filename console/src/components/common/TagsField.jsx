@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { IoClose } from 'react-icons/io5';
 import { isComposing } from '../../utils/keyboard.js';
 import { Field } from './Fields.jsx';
+import { Tag } from './Tag.jsx';
 
 const BETWEEN_PASTED_CELLS = /[\t\r\n]+/;
 
 const TagsControl = ({ value: tags, onChange, onBlur, ...control }) => {
-  const { t } = useTranslation();
   const [typed, setTyped] = useState('');
 
   const add = texts => {
@@ -41,16 +39,11 @@ const TagsControl = ({ value: tags, onChange, onBlur, ...control }) => {
   return (
     <div className="control tags">
       {tags.map(tag => (
-        <span key={tag} className="tag">
-          {tag}
-          <button
-            type="button"
-            aria-label={t('removeTag', { tag })}
-            onClick={() => onChange(tags.filter(other => other !== tag))}
-          >
-            <IoClose aria-hidden />
-          </button>
-        </span>
+        <Tag
+          key={tag}
+          text={tag}
+          onRemove={() => onChange(tags.filter(other => other !== tag))}
+        />
       ))}
       <input
         {...control}

@@ -1,0 +1,3 @@
+import { AuditPage } from './pages/AuditPage.jsx';
+
+export const routes = [{ path: 'audit', Component: AuditPage }];

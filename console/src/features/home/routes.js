@@ -1,0 +1,4 @@
+import { HomePage } from './pages/HomePage.jsx';
+import './home.css';
+
+export const routes = [{ index: true, Component: HomePage }];

@@ -1,0 +1,27 @@
+export default {
+  lead: 'Every look-up is recorded in the audit log.',
+  search: 'Nickname, email address or ID',
+  empty: {
+    title: 'No member matches',
+    body: 'Type the start of a nickname or address, or a whole ID.',
+  },
+  operator: 'Operator',
+  profile: 'Profile',
+  openCase: 'Review reports',
+  noPayments: 'No payments yet.',
+  card: { saved: 'Registered', none: 'None' },
+  field: {
+    nickname: 'Nickname',
+    email: 'Email address',
+    signedUp: 'Signed up',
+    status: 'Status',
+    artists: 'Favourite artists',
+    card: 'Card',
+    currentGroups: 'Current groups',
+    meetupsCompleted: 'Past meetups',
+    blockedBy: 'Blocked by',
+    reportsMade: 'Reports made',
+    id: 'ID',
+    sameCard: 'Same card as',
+  },
+};

@@ -1,0 +1,27 @@
+export default {
+  lead: '検索と閲覧はすべて操作ログに記録されます。',
+  search: 'ニックネーム・メールアドレス・IDで検索',
+  empty: {
+    title: '該当するメンバーはいません',
+    body: 'ニックネームかメールアドレスの先頭部分、またはID全体を入力してください。',
+  },
+  operator: '運営',
+  profile: 'プロフィール',
+  openCase: '通報を確認',
+  noPayments: '決済はまだありません。',
+  card: { saved: '登録済み', none: '未登録' },
+  field: {
+    nickname: 'ニックネーム',
+    email: 'メールアドレス',
+    signedUp: '登録日',
+    status: '状態',
+    artists: '好きなアーティスト',
+    card: 'カード',
+    currentGroups: '参加中のグループ',
+    meetupsCompleted: '参加した回数',
+    blockedBy: 'ブロックされた数',
+    reportsMade: '通報した数',
+    id: 'ID',
+    sameCard: '同じカードの利用者',
+  },
+};

@@ -1,0 +1,3 @@
+import { RefusedWordsPage } from './pages/RefusedWordsPage.jsx';
+
+export const routes = [{ path: 'refused-words', Component: RefusedWordsPage }];

@@ -1,0 +1,3 @@
+import { api } from './api.js';
+
+export const lookUpMembers = params => api.get('/operator/users', { params });

@@ -1,0 +1,3 @@
+import { api } from './api.js';
+
+export const fetchOverview = () => api.get('/operator/overview');
