@@ -8,8 +8,10 @@ export const newDatabaseUrl = () =>
   siblingDatabaseUrl(`genchi_test_${randomBytes(6).toString('hex')}`);
 
 /** A server on a database of its own, which closing it drops. */
-export const startTestServer = async options => {
-  const databaseUrl = newDatabaseUrl();
+export const startTestServer = async ({
+  databaseUrl = newDatabaseUrl(),
+  ...options
+} = {}) => {
   const server = await startStandInServer({ databaseUrl, ...options });
   return {
     ...server,

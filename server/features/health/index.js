@@ -2,7 +2,8 @@ import { boolean, shape } from '../../platform/schemas.js';
 import { gauges } from './gauges.js';
 
 const check = summary => ({
-  config: { access: 'public' },
+  // A busy process is no dead one, and restarting it would only load the others.
+  config: { access: 'public', servedWhenOverloaded: true },
   schema: { summary, response: { 200: shape({ ok: boolean }) } },
 });
 
