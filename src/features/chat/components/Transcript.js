@@ -123,8 +123,8 @@ export const Transcript = ({ ref, groupId, log }) => {
   );
 };
 
-const useStyles = makeStyles(({ shadows }) => ({
-  frame: { flex: 1 },
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  frame: { flex: 1, borderTopWidth: 1, borderTopColor: colors.hairline },
   top: {
     minHeight: 72,
     justifyContent: 'center',

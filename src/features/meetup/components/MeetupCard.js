@@ -68,6 +68,7 @@ const useStyles = makeStyles(({ colors }) => ({
   card: {
     marginHorizontal: GUTTER.list,
     marginTop: SPACING.xs,
+    marginBottom: SPACING.s,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.blushBorder,

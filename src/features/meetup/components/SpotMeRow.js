@@ -30,5 +30,10 @@ export const SpotMeRow = ({ member }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   words: { flex: 1 },
-  name: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.s },
+  name: {
+    minHeight: 24,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+  },
 });

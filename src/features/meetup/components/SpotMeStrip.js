@@ -24,7 +24,7 @@ const SpotMeChip = ({ member, isMe, onPress }) => {
           </Text>
           {look && <Icon name={look.icon} size={13} color={look.tone} />}
           {look && (
-            <Text variant="captionBold" color={look.tone}>
+            <Text variant="captionBold" color={look.tone} style={styles.whole}>
               {t(`arrival.${arrival}`)}
             </Text>
           )}
@@ -76,6 +76,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.page,
   },
+  whole: { flexShrink: 0 },
   words: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));
