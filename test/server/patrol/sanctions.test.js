@@ -1,9 +1,11 @@
 import { HOUR } from '@genchi/domain/time';
+import { enter } from '../../support/chat.js';
 import { listEvent } from '../../support/events.js';
 import { eventually } from '../../support/eventually.js';
 import { formGroup, paymentsOf } from '../../support/groups.js';
 import { signIn, signUp, signUpOperator } from '../../support/people.js';
-import { decide, readAll, signUpSeveral } from '../../support/safety.js';
+import { decide, readAll, say, signUpSeveral } from '../../support/safety.js';
+import { startServerProcess } from '../../support/serverProcess.js';
 import { serverForFile } from '../../support/testServer.js';
 
 const server = serverForFile();
@@ -136,4 +138,28 @@ test('a sanction needs a note, and only lifting makes one milder', async () => {
   expect(await codeFor('lift', 'Nothing to lift.')).toBe('already_handled');
   await decide(operator, 'ban', member);
   expect(await codeFor('warn', 'Milder.')).toBe('already_handled');
+});
+
+test("a suspended member's socket on another process goes silent, even in a group that has already met", async () => {
+  const {
+    group,
+    members: [aoi, ben, chie],
+  } = await formGroup(server);
+  await server.moveClock(group.meetAt);
+  const other = await startServerProcess(server);
+  try {
+    const [suspended, bystander] = await Promise.all(
+      [ben, chie].map(member => enter(member.via(other.url), group.id)),
+    );
+    await say(aoi, group, 'before');
+    await suspended.hears(['before']);
+
+    await decide(operator, 'suspend', ben);
+    await say(aoi, group, 'after');
+    await bystander.hears(['before', 'after']);
+    await eventually(() => expect(suspended.connected).toBe(false));
+    expect(suspended.texts()).toEqual(['before']);
+  } finally {
+    await other.stop();
+  }
 });
