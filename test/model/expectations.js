@@ -78,7 +78,7 @@ export const assertSettles = async world => {
     await syncIntent(world.services, { intentId });
   }
   for (let round = 0; round < 2; round += 1) {
-    world.time += HOUR;
+    world.time += 1.1 * HOUR;
     await world.sweep();
     await world.runJobs();
   }

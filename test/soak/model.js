@@ -20,8 +20,13 @@ await Promise.all(
       seed: Number(values.seed) + at,
       steps: values.steps / DATABASES,
       tally,
+    }).catch(error => {
+      console.error(error);
+      process.exitCode = 1;
     }),
   ),
 );
 console.table(Object.fromEntries(Object.entries(tally).sort()));
-console.log(`No violation in ${tally.operations} operations.`);
+console.log(
+  `${process.exitCode ? 'A' : 'No'} violation in ${tally.operations} operations.`,
+);

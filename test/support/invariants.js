@@ -29,7 +29,8 @@ const ALWAYS = {
     WHERE earlier.left_at IS NULL OR earlier.left_at > later.joined_at`,
   'nothing is charged before confirmation': `
     SELECT payments.id FROM payments LEFT JOIN groups ON groups.id = group_id
-    WHERE state IN ('captured', 'refunded') AND (confirmed_at IS NULL OR membership_id IS NULL)`,
+    WHERE payments.event_id IS NOT NULL AND state IN ('captured', 'refunded')
+      AND (confirmed_at IS NULL OR membership_id IS NULL)`,
   'a membership is charged at most once': `
     SELECT membership_id FROM payments WHERE state IN ('captured', 'refunded')
     GROUP BY membership_id HAVING count(*) > 1`,

@@ -49,6 +49,9 @@ const nextCheck = (before, after, intent, now) => {
   if (intent?.holdExpiresAt > now) {
     return intent.holdExpiresAt;
   }
+  if (before.state === 'refunded' && before.checkAt > now) {
+    return before.checkAt;
+  }
   const mayChange =
     after.state === 'authorized' ||
     after.refund === 'pending' ||
