@@ -8,9 +8,20 @@ export const LOGO = {
   gradient: ['#E94057', '#8A2387'],
   color: '#FFFFFF',
   strokes: [
-    { d: 'M48 21V49', width: 12, opacity: 1 },
-    { d: 'M22.1 29.1L34.2 52', width: 12, opacity: 1 },
-    { d: 'M73.9 29.1L61.8 52', width: 12, opacity: 1 },
-    { d: 'M48 61.5V76M40 62.8L47 76M56 62.8L49 76', width: 6, opacity: 0.7 },
+    {
+      d: 'M48 21V52M21.5 31L30.8 54.5M74.5 31L65.2 54.5',
+      width: 18,
+      opacity: 0.16,
+    },
+    {
+      d: 'M48 21V52M21.5 31L30.8 54.5M74.5 31L65.2 54.5',
+      width: 11,
+      opacity: 1,
+    },
+    {
+      d: 'M48 63V76M34.9 64.8L39.3 76M61.1 64.8L56.7 76',
+      width: 6,
+      opacity: 0.8,
+    },
   ],
 };

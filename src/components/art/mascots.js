@@ -30,12 +30,7 @@ const Rabbit = () => (
       <Cheek />
       <Whiskered />
     </Mirrored>
-    <Place x={-16} y={-18} turn={-25}>
-      <Mirrored>
-        <Path d="M0 0L9-6Q12 0 9 6Z" fill={ART.coral} />
-      </Mirrored>
-      <Circle r={2.8} fill={ART.yellow} />
-    </Place>
+    <Sparkle x={22} y={-16} zoom={1.6} color={ART.yellow} />
   </>
 );
 
@@ -165,7 +160,7 @@ const MASCOTS = [
   { Face: Bear, paw: ART.cocoa, shirt: ART.teal, towel: ART.cream },
   { Face: Panda, paw: ART.white, shirt: ART.coral, towel: ART.yellow },
   { Face: Chick, paw: ART.yellow, shirt: ART.teal, towel: ART.white },
-  { Face: Penguin, paw: ART.blue, shirt: ART.white, towel: ART.mint },
+  { Face: Penguin, paw: ART.blue, shirt: ART.teal, towel: ART.yellow },
   { Face: Fox, paw: ART.cream, shirt: ART.coral, towel: ART.sky },
   { Face: Frog, paw: ART.lime, shirt: ART.cream, towel: ART.pink },
 ];
@@ -178,6 +173,7 @@ export const Mascot = ({ preset, light, leftHanded, ...place }) => {
       {light && (
         <G transform={`scale(${leftHanded ? -1 : 1} 1)`}>
           <Stroke d="M18 38Q36 30 40 8" color={shirt} width={13} />
+          <Stroke d="M33.5 12L45 14.5" color={light} width={4} />
           <Penlight x={41} y={-2} turn={12} color={light} />
           <Circle cx={40} cy={3} r={7} fill={paw} />
         </G>
