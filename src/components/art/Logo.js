@@ -25,7 +25,7 @@ export const Logo = ({ size }) => {
       />
       {LOGO.strokes.map(({ d, width, opacity }) => (
         <Path
-          key={d}
+          key={width}
           d={d}
           fill="none"
           stroke={LOGO.color}
