@@ -14,8 +14,9 @@ const ageInUnits = age => {
 
 /** Values as words in the operator's language. Times are Japan's. */
 export const useFormat = () => {
-  const { language } = useTranslation().i18n;
-  const number = (value, options) => value.toLocaleString(language, options);
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const number = value => value.toLocaleString(language);
   return {
     language,
     number,
@@ -24,11 +25,7 @@ export const useFormat = () => {
       formatInJapan(instant, style, language),
     age: since => {
       const [unit, amount] = ageInUnits(serverNow() - new Date(since));
-      return number(Math.max(1, Math.floor(amount)), {
-        style: 'unit',
-        unit,
-        unitDisplay: 'long',
-      });
+      return t(`age.${unit}`, { count: Math.max(1, Math.floor(amount)) });
     },
     area: area => areaName(area, language),
     category: category => categoryName(category, language),

@@ -35,6 +35,14 @@ export default {
     label: 'Reason',
     hint: "Kept in the audit log. Members don't see it.",
   },
+  age: {
+    minute_one: '{{count}} minute',
+    minute_other: '{{count}} minutes',
+    hour_one: '{{count}} hour',
+    hour_other: '{{count}} hours',
+    day_one: '{{count}} day',
+    day_other: '{{count}} days',
+  },
   unsaved: {
     title: 'Leave without saving?',
     body: 'What you typed on this page will be lost.',

@@ -35,6 +35,7 @@ export default {
     label: '理由',
     hint: '操作ログに残ります。メンバーには表示されません。',
   },
+  age: { minute: '{{count}}分', hour: '{{count}}時間', day: '{{count}}日' },
   unsaved: {
     title: '保存せずに移動しますか？',
     body: 'このページで入力した内容は失われます。',

@@ -7,6 +7,7 @@ body {
   color: var(--text);
   font: var(--size-body) / 1.6 var(--font);
   overflow-wrap: anywhere;
+  word-break: auto-phrase;
 }
 h1,
 h2,

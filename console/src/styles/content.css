@@ -134,3 +134,15 @@
   color: inherit;
   vertical-align: middle;
 }
+
+@media (width < 480px) {
+  .card {
+    padding: var(--m);
+  }
+  .facts {
+    grid-template-columns: minmax(0, 1fr);
+    div:has(> dt) {
+      display: block;
+    }
+  }
+}

@@ -15,7 +15,6 @@
   p {
     max-width: 36em;
     text-wrap: balance;
-    word-break: auto-phrase;
   }
   .button {
     margin-top: var(--s);

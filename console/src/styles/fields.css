@@ -9,7 +9,7 @@
   display: block;
   width: 100%;
   min-height: 52px;
-  padding: 12px var(--m);
+  padding: 11px var(--m);
   border: 1px solid var(--input-border);
   border-radius: var(--radius);
   outline: 0;

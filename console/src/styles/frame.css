@@ -130,6 +130,7 @@
     footer {
       display: flex;
     }
+    .brand div,
     .caption {
       display: none;
     }
@@ -140,6 +141,7 @@
     padding: 0;
   }
   .nav-section a {
+    gap: 6px;
     min-height: var(--target);
   }
   .page {

@@ -155,6 +155,18 @@ describe('workbooks', () => {
     expect(formatInJapan(event.endsAt, 'time', 'en')).toBe('1:00');
   });
 
+  test('a date cell with no time is refused, and a midnight show is not', async () => {
+    const [header, row] = tour('Midnight');
+    const until = end => row.with(5, new Date('2031-08-08')).with(6, end);
+    const file = await asWorkbook([header, until('5:00'), until('21:00')]);
+    expect(
+      (await upload(file, { name: 'blob', dryRun: true })).body,
+    ).toMatchObject({
+      items: [{ startsAt: '2031-08-07T15:00:00.000Z' }],
+      errors: [{ row: 3, column: 'starts_at', code: 'missing_time' }],
+    });
+  });
+
   test('every sheet is read, and a title that became a date is named', async () => {
     const [header, row] = tour('Two legs');
     const file = await asWorkbook(

@@ -120,6 +120,24 @@ test.each([
   expect((await read(text)).errors).toMatchObject([{ code }]);
 });
 
+test('a row that happens to use header words is still a listing', async () => {
+  const row = ROW.with(0, 'Event').with(1, 'Artist').with(3, 'Venue');
+  expect((await read(asCsv([HEADER, row]))).listings).toMatchObject([
+    { title: 'Event' },
+  ]);
+});
+
+test("a row's errors run left to right, and a bad start is not blamed on its end too", async () => {
+  const { errors } = await read(
+    `${HEADER}\n,,live,Hall,横浜,8/9/2027 18:00,21:00,`,
+  );
+  expect(errors.map(({ column }) => column)).toEqual([
+    'title',
+    'area',
+    'starts_at',
+  ]);
+});
+
 test('any text in any cell gives either a listing or a worded error', () =>
   fc.assert(
     fc.asyncProperty(

@@ -15,7 +15,7 @@
 
 .copy-date {
   display: grid;
-  grid-template-columns: 3fr 2fr;
+  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
   gap: var(--m) 12px;
   > .button {
     margin-top: var(--xs);

@@ -12,7 +12,12 @@ import { array, object, string } from 'yup';
 // Forms show an event as a day and two times on Japan's clock, where the API has two instants.
 
 const typedField = (parse, code) =>
-  string().test(code, problem(code), (text = '') => parse(text) !== null);
+  string().test(
+    code,
+    (text, { createError }) =>
+      parse(text) !== null ||
+      createError({ message: problem(text ? code : 'required') }),
+  );
 
 const dayField = typedField(parseTypedDay, 'invalid_date');
 const clockField = typedField(parseTypedClock, 'invalid_time');
@@ -43,3 +48,14 @@ export const withInstants = ({ day, start, end, ...details }) => ({
   startsAt: instantOn(day, parseTypedClock(start)),
   endsAt: end && instantOn(day, parseTypedClock(end)),
 });
+
+/** Only what the form changed, so that saving undoes nothing that another operator did meanwhile. */
+export const changesTo = (event, listing) => {
+  const shown = withInstants({ ...event, ...scheduleOf(event) });
+  return Object.fromEntries(
+    Object.entries(listing).filter(
+      ([field, value]) =>
+        JSON.stringify(value) !== JSON.stringify(shown[field]),
+    ),
+  );
+};

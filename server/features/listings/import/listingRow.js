@@ -3,11 +3,14 @@ import { IMPORT_COLUMNS } from '@genchi/domain/eventImport';
 import { CATEGORIES, categoryName, eventInput } from '@genchi/domain/events';
 import { foldText } from '@genchi/domain/fold';
 import { areaName, AREAS } from '@genchi/domain/prefectures';
+import { HOUR } from '@genchi/domain/time';
 import { ValidationError } from 'yup';
 import { readDayCell, readInstantCell } from './dateCells.js';
+import { DateCell } from './workbook.js';
 
 const LONGEST_CELL = 8000;
 const QUOTED_LENGTH = 80;
+const LONGEST_SHOW_FROM_MIDNIGHT = 8 * HOUR;
 
 const OTHER_CATEGORY_NAMES = {
   concert: ['コンサート', 'ライヴ', 'live', 'concerts'],
@@ -85,7 +88,7 @@ const cellReader = (cells, positions) => {
   };
 
   const readText = (column, parse = String) =>
-    typeof cells[positions[column]] === 'object'
+    cells[positions[column]] instanceof DateCell
       ? blame(column, { code: 'date_in_text_column' })
       : read(column, parse);
 
@@ -107,15 +110,9 @@ const readFields = ({ read, readText }) => {
   };
 };
 
-/** One row's `listing` if it is sound, and its `faults` by column. */
-export const readListingRow = (cells, { positions, width }) => {
-  if (cells.slice(width).some(cell => cell.trim())) {
-    return { faults: [{ column: null, code: 'extra_cells' }] };
-  }
-  const reader = cellReader(cells, positions);
-  let listing;
+const validate = reader => {
   try {
-    listing = eventInput.validateSync(readFields(reader), {
+    return eventInput.validateSync(readFields(reader), {
       abortEarly: false,
       disableStackTrace: true,
     });
@@ -126,7 +123,31 @@ export const readListingRow = (cells, { positions, width }) => {
     for (const { path, message } of error.inner) {
       reader.blame(COLUMN_BY_FIELD[path.split('[')[0]], message);
     }
+    return null;
   }
-  const faults = [...reader.faults.values()];
-  return { listing: faults.length === 0 ? listing : undefined, faults };
+};
+
+// A date cell without a time reads as midnight. Only the running time tells it from a midnight show.
+const lacksStartTime = (startCell, { startsAt, endsAt }) =>
+  startCell instanceof DateCell &&
+  startCell.isMidnight &&
+  endsAt - startsAt > LONGEST_SHOW_FROM_MIDNIGHT;
+
+/** One row's `listing` if it is sound, and otherwise its `faults` from left to right. */
+export const readListingRow = (cells, { positions, width }) => {
+  if (cells.slice(width).some(cell => cell.trim())) {
+    return { faults: [{ column: null, code: 'extra_cells' }] };
+  }
+  const reader = cellReader(cells, positions);
+  const listing = validate(reader);
+  if (listing && lacksStartTime(cells[positions.starts_at], listing)) {
+    reader.blame('starts_at', { code: 'missing_time' });
+  }
+  // An end takes its day from the start, so the start's fault is the one to correct.
+  const faults = [...reader.faults.values()]
+    .filter(
+      ({ column, code }) => column !== 'ends_at' || code !== 'missing_day',
+    )
+    .sort((a, b) => positions[a.column] - positions[b.column]);
+  return faults.length === 0 ? { listing, faults } : { faults };
 };

@@ -8,6 +8,7 @@ import { readListingRow } from './listingRow.js';
 import { readWorkbook } from './workbook.js';
 
 const WORKBOOK_NAME = /\.(xls.?|ods|numbers)$/i;
+const ZIP_SIGNATURE = '504b0304';
 const ROWS_PER_TURN = 50;
 
 const isFilled = cells => cells.some(cell => cell && cleanText(String(cell)));
@@ -17,7 +18,12 @@ const filledRowsFromHeader = ({ name, rows }) => {
   return headerAt === -1
     ? []
     : rows
-        .map((cells, at) => ({ sheet: name, row: at + 1, cells }))
+        .map((cells, at) => ({
+          sheet: name,
+          row: at + 1,
+          cells,
+          opensSheet: at === headerAt,
+        }))
         .slice(headerAt)
         .filter(({ cells }) => isFilled(cells));
 };
@@ -26,9 +32,10 @@ const filledRowsFromHeader = ({ name, rows }) => {
 const sortRows = rows => {
   const headers = [];
   const entries = [];
-  for (const { cells, ...place } of rows) {
-    if (isHeader(cells)) {
-      headers.push({ place, ...readHeader(cells) });
+  for (const { cells, opensSheet, ...place } of rows) {
+    const header = isHeader(cells) && readHeader(cells);
+    if (header && (opensSheet || header.faults.length === 0)) {
+      headers.push({ place, ...header });
     } else if (entries.length < IMPORT_LIMITS.rows) {
       entries.push({ place, cells, header: headers.at(-1) });
     } else {
@@ -43,7 +50,10 @@ const placed = ({ place, faults }) =>
 
 /** A file's sound `listings` and its `errors`, each with the row number that a spreadsheet shows. */
 export const readListings = async ({ filename, bytes }, encoding) => {
-  const sheets = WORKBOOK_NAME.test(filename)
+  const isWorkbook =
+    WORKBOOK_NAME.test(filename) ||
+    bytes.toString('hex', 0, 4) === ZIP_SIGNATURE;
+  const sheets = isWorkbook
     ? await readWorkbook(bytes)
     : readDelimited(bytes, encoding);
   const { headers, entries } = sortRows(sheets.flatMap(filledRowsFromHeader));

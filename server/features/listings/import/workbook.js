@@ -13,10 +13,11 @@ const FILLED_CELL = /<(?:\w+:)?c\b[^<>]* r="([A-Z]+)(\d+)"[^<>/]*>/g;
 const DAY_ZEROS = [Date.UTC(1899, 11, 30), Date.UTC(1904, 0, 1)];
 
 /** A date or time cell, which reads as a person would type it. */
-class DateCell {
+export class DateCell {
   constructor(date) {
     // Cells hold fractions of a day, so 18:10 can arrive as 18:09:59.999.
     this.wallClock = Math.round(date / MINUTE) * MINUTE;
+    this.isMidnight = this.wallClock % DAY === 0;
   }
 
   toString() {

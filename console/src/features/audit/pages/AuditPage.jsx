@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IoReceiptOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { Button } from '../../../components/common/Button.jsx';
+import { Card } from '../../../components/common/Card.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { EmptyState } from '../../../components/common/States.jsx';
 import { PagedTable } from '../../../components/common/Table.jsx';
@@ -77,17 +78,19 @@ export const AuditPage = () => {
         )
       }
     >
-      <PagedTable
-        query={entries}
-        columns={columnsIn(t, format)}
-        empty={
-          <EmptyState
-            icon={IoReceiptOutline}
-            title={t('empty.title')}
-            body={t('empty.body')}
-          />
-        }
-      />
+      <Card>
+        <PagedTable
+          query={entries}
+          columns={columnsIn(t, format)}
+          empty={
+            <EmptyState
+              icon={IoReceiptOutline}
+              title={t('empty.title')}
+              body={t('empty.body')}
+            />
+          }
+        />
+      </Card>
     </Page>
   );
 };

@@ -11,7 +11,7 @@ import { reportDone } from '../../../utils/reportDone.js';
 import { EventForm } from '../components/EventForm.jsx';
 import { Impact } from '../components/Impact.jsx';
 import { useListing } from '../hooks/useListing.js';
-import { scheduleOf } from '../schedule.js';
+import { changesTo, scheduleOf } from '../schedule.js';
 
 export const EditEventPage = () => {
   const { t } = useTranslation('events');
@@ -21,7 +21,7 @@ export const EditEventPage = () => {
   const closeDialog = () => setUnconfirmed(null);
 
   const save = async listing => {
-    await editEvent(query.data.id, listing);
+    await editEvent(query.data.id, changesTo(query.data, listing));
     await reportDone(t('edit.done'));
     navigate(address, { replace: true });
   };

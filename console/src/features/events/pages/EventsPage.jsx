@@ -6,6 +6,7 @@ import {
 } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { Button } from '../../../components/common/Button.jsx';
+import { Card } from '../../../components/common/Card.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { SearchBox } from '../../../components/common/SearchBox.jsx';
 import { Segments } from '../../../components/common/Segments.jsx';
@@ -77,40 +78,42 @@ export const EventsPage = () => {
         </>
       }
     >
-      <div className="row">
-        <SearchBox
-          label={t('search')}
-          value={filters.q}
-          onSearch={q => changeFilters({ q })}
-        />
-        <select {...filterProps('area')}>
-          <AreaOptions none={t('anyArea')} />
-        </select>
-        <select {...filterProps('category')}>
-          <CategoryOptions none={t('anyCategory')} />
-        </select>
-        <Segments
-          label={t('field.when')}
-          options={PERIODS.map(value => ({
-            value,
-            label: t(`period.${value}`),
-          }))}
-          value={filters.when ?? 'upcoming'}
-          onChange={when => changeFilters({ when })}
-        />
-      </div>
-      <PagedTable
-        linked
-        query={events}
-        columns={columnsIn(t, format)}
-        empty={
-          <EmptyState
-            icon={IoCalendarOutline}
-            title={t(`empty.${emptiness}.title`)}
-            body={t(`empty.${emptiness}.body`)}
+      <Card>
+        <div className="row">
+          <SearchBox
+            label={t('search')}
+            value={filters.q}
+            onSearch={q => changeFilters({ q })}
           />
-        }
-      />
+          <select {...filterProps('area')}>
+            <AreaOptions none={t('anyArea')} />
+          </select>
+          <select {...filterProps('category')}>
+            <CategoryOptions none={t('anyCategory')} />
+          </select>
+          <Segments
+            label={t('field.when')}
+            options={PERIODS.map(value => ({
+              value,
+              label: t(`period.${value}`),
+            }))}
+            value={filters.when ?? 'upcoming'}
+            onChange={when => changeFilters({ when })}
+          />
+        </div>
+        <PagedTable
+          linked
+          query={events}
+          columns={columnsIn(t, format)}
+          empty={
+            <EmptyState
+              icon={IoCalendarOutline}
+              title={t(`empty.${emptiness}.title`)}
+              body={t(`empty.${emptiness}.body`)}
+            />
+          }
+        />
+      </Card>
     </Page>
   );
 };

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Badge } from '../../../components/common/Badge.jsx';
+import { Card } from '../../../components/common/Card.jsx';
 import { ShowMore, Table } from '../../../components/common/Table.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
 import {
@@ -24,7 +25,7 @@ const RowTable = ({ rows, columns }) => {
     fit: true,
   };
   return (
-    <>
+    <Card>
       <Table
         rows={rows.slice(0, shown)}
         rowKey={({ sheet, row, column }) => [sheet, row, column].join()}
@@ -33,7 +34,7 @@ const RowTable = ({ rows, columns }) => {
       {rows.length > shown && (
         <ShowMore onClick={() => setShown(shown + ROWS_AT_A_TIME)} />
       )}
-    </>
+    </Card>
   );
 };
 

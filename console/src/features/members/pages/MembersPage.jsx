@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IoPeopleOutline } from 'react-icons/io5';
+import { Card } from '../../../components/common/Card.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { PersonLink } from '../../../components/common/Person.jsx';
 import { SearchBox } from '../../../components/common/SearchBox.jsx';
@@ -43,23 +44,25 @@ export const MembersPage = () => {
   );
   return (
     <Page title={t('nav.members')} lead={t('lead')}>
-      <SearchBox
-        label={t('search')}
-        value={q}
-        onSearch={typed => changeFilters({ q: typed })}
-      />
-      <PagedTable
-        linked
-        query={members}
-        columns={columnsIn(t, format)}
-        empty={
-          <EmptyState
-            icon={IoPeopleOutline}
-            title={t('empty.title')}
-            body={t('empty.body')}
-          />
-        }
-      />
+      <Card>
+        <SearchBox
+          label={t('search')}
+          value={q}
+          onSearch={typed => changeFilters({ q: typed })}
+        />
+        <PagedTable
+          linked
+          query={members}
+          columns={columnsIn(t, format)}
+          empty={
+            <EmptyState
+              icon={IoPeopleOutline}
+              title={t('empty.title')}
+              body={t('empty.body')}
+            />
+          }
+        />
+      </Card>
     </Page>
   );
 };

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IoCheckmarkDoneOutline } from 'react-icons/io5';
+import { Card } from '../../../components/common/Card.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { EmptyState } from '../../../components/common/States.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
@@ -11,17 +12,19 @@ export const PaymentsPage = () => {
   const payments = usePagedList(['payments'], fetchPaymentsNeedingAttention);
   return (
     <Page title={t('nav.payments')} lead={t('lead')}>
-      <PaymentTable
-        withMember
-        query={payments}
-        empty={
-          <EmptyState
-            icon={IoCheckmarkDoneOutline}
-            title={t('empty.title')}
-            body={t('empty.body')}
-          />
-        }
-      />
+      <Card>
+        <PaymentTable
+          withMember
+          query={payments}
+          empty={
+            <EmptyState
+              icon={IoCheckmarkDoneOutline}
+              title={t('empty.title')}
+              body={t('empty.body')}
+            />
+          }
+        />
+      </Card>
     </Page>
   );
 };
