@@ -1,7 +1,7 @@
 import { MAX_UNREAD_COUNT, MEETUP_MESSAGE_KINDS } from '@genchi/domain/chat';
 import { Refusal } from '@genchi/domain/errors';
 import { EXPIRES_AT, isVisibleTo, readableChannels } from './access.js';
-import { revisionFor } from './history.js';
+import { rosterFor } from './history.js';
 import { MESSAGE_COLUMNS, presentMessage } from './messages.js';
 
 const PURGE_BATCH = 200;
@@ -22,7 +22,7 @@ const SHOWN_MESSAGES = `
     AND (messages.kind = 'system' OR messages.text IS NOT NULL)`;
 
 const LIST = `
-  SELECT channel.id, last_seq, meet_at, is_read_only, expires_at, ${revisionFor('$1')} AS revision,
+  SELECT channel.id, last_seq, meet_at, is_read_only, expires_at, revision,
     (SELECT count(*) FROM (
        SELECT FROM ${SHOWN_MESSAGES} AND messages.seq > coalesce(read_marks.seq, 0)
          AND messages.user_id IS DISTINCT FROM $1 AND (kind = 'user' OR system_kind = ANY ($3))
@@ -31,7 +31,7 @@ const LIST = `
        SELECT ${MESSAGE_COLUMNS},
          (SELECT to_json(people) FROM people WHERE people.id = messages.user_id) AS person
        FROM ${SHOWN_MESSAGES} ORDER BY messages.seq DESC LIMIT 1) latest) AS latest
-  FROM ${readableChannels('$1', '$2')} channel
+  FROM ${readableChannels('$1', '$2')} channel CROSS JOIN ${rosterFor('$1')}
   LEFT JOIN read_marks ON read_marks.channel_id = channel.id AND read_marks.user_id = $1
   ORDER BY meet_at`;
 

@@ -1,34 +1,39 @@
 import { Refusal } from '@genchi/domain/errors';
-import { readCursor, toPage } from '../../platform/paging.js';
-import { isVisibleTo, readableChannels } from './access.js';
+import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
+import { readableChannels } from './access.js';
 import { MESSAGE_COLUMNS, presentMessage } from './messages.js';
 
-export const HISTORY_PAGE_SIZE = 30;
 export const MAX_SEQ = 2 ** 31 - 1;
 
 /**
- * Given `channel`, changes whenever messages that a device may hold stop being right:
- * on a removal, and when someone who has been in the group is blocked, unblocked or deleted.
+ * Given `channel`, everyone who has been in its group, split into `people` and `hidden_ids`. `revision` changes
+ * whenever messages that a device may hold stop being right: on a removal, a block, an unblock or a deletion.
  */
-export const revisionFor = viewerId => `(
-  SELECT left(md5(concat(channel.removed_count, string_agg(memberships.id::text, '' ORDER BY memberships.id))), 8)
-  FROM memberships JOIN users ON users.id = memberships.user_id
-  WHERE memberships.group_id = channel.id
-    AND (users.status = 'deleted' OR NOT ${isVisibleTo(viewerId, 'users.id')}))`;
+export const rosterFor = viewerId => `LATERAL (
+  SELECT json_agg(people) FILTER (WHERE hidden.user_id IS NULL) AS people,
+    array_agg(people.id) FILTER (WHERE hidden.user_id IS NOT NULL) AS hidden_ids,
+    left(md5(concat(channel.removed_count, array_agg(DISTINCT people.id)
+      FILTER (WHERE hidden.user_id IS NOT NULL OR nickname IS NULL))), 8) AS revision
+  FROM people LEFT JOIN hidden_people hidden ON hidden.viewer_id = ${viewerId} AND hidden.user_id = people.id
+  WHERE people.id = ANY (ARRAY(SELECT user_id FROM memberships WHERE group_id = channel.id))) roster`;
+
+// With nobody hidden there are no gaps, so a page is a known range of seqs whichever plan is chosen.
+const REACH = `CASE WHEN hidden_ids IS NULL THEN ${PAGE_SIZE + 1} ELSE last_seq END`;
 
 const pageWhere = range => `
-  SELECT last_seq, is_read_only, expires_at, ${revisionFor('$2')} AS revision,
-    (SELECT json_agg(people) FROM people
-     WHERE id = ANY (ARRAY(SELECT user_id FROM memberships WHERE group_id = $1))
-       AND ${isVisibleTo('$2', 'people.id')}) AS people,
+  SELECT last_seq, is_read_only, expires_at, revision, people,
     (SELECT coalesce(json_agg(page), '[]') FROM (
        SELECT ${MESSAGE_COLUMNS}, CASE WHEN user_id = $2 THEN client_id END AS "clientId"
-       FROM messages WHERE channel_id = $1 AND ${isVisibleTo('$2', 'messages.user_id')}
-       AND ${range} LIMIT ${HISTORY_PAGE_SIZE + 1}) page) AS rows
-  FROM ${readableChannels('$2', '$3')} channel WHERE id = $1`;
+       FROM messages WHERE channel_id = $1 AND (user_id = ANY (hidden_ids)) IS NOT TRUE
+       AND ${range} LIMIT ${PAGE_SIZE + 1}) page) AS rows
+  FROM ${readableChannels('$2', '$3')} channel, ${rosterFor('$2')} WHERE id = $1`;
 
-const OLDER = pageWhere('seq < $4 ORDER BY seq DESC');
-const NEWER = pageWhere('seq > $4 ORDER BY seq');
+const OLDER = pageWhere(
+  `seq < $4::bigint AND seq >= least($4, last_seq + 1) - ${REACH} ORDER BY seq DESC`,
+);
+const NEWER = pageWhere(
+  `seq > $4::bigint AND seq <= $4 + ${REACH} ORDER BY seq`,
+);
 
 /** Newest first, from the end or from `before`; or oldest first from `after`. A cursor goes on the same way. */
 export const readHistory = async (
@@ -62,6 +67,6 @@ export const readHistory = async (
   );
   return {
     ...channel,
-    ...toPage(messages, ({ seq }) => [isForward, seq], HISTORY_PAGE_SIZE),
+    ...toPage(messages, ({ seq }) => [isForward, seq]),
   };
 };
