@@ -58,16 +58,33 @@ const seatOf = (row, now) => ({
 
 const present = (row, now) => {
   const starter = row.members.find(member => member.id === row.starterId);
-  return Object.assign(row, {
+  return {
+    id: row.id,
+    eventId: row.eventId,
     event: row.title && eventSummaryOf(row),
     starter: starter ?? null,
     starterId: starter?.id ?? null,
+    part: row.part,
+    meetAt: row.meetAt,
     meetSpot: row.isMember ? row.meetSpot : null,
+    note: row.note,
+    capacity: row.capacity,
+    status: row.status,
+    cancelReason: row.cancelReason,
     chatChannelId: row.id,
+    memberCount: row.memberCount,
+    members: row.members,
+    deadlineAt: row.deadlineAt,
+    joinsCloseAt: row.joinsCloseAt,
     refundUntil: refundUntil(row.meetAt, row),
+    confirmedAt: row.confirmedAt,
+    closedAt: row.closedAt,
+    createdAt: row.createdAt,
+    isMember: row.isMember,
     joinRefusal: joinRefusal(row, now),
     seat: row.isMember ? seatOf(row, now) : null,
-  });
+    listRank: row.listRank,
+  };
 };
 
 const readViews = async ({ db, clock }, query, values) => {
@@ -76,13 +93,11 @@ const readViews = async ({ db, clock }, query, values) => {
   return rows.map(row => present(row, now));
 };
 
+const ONE_GROUP = `${GROUPS_WITH_EVENTS} WHERE groups.id = $2 AND ${IS_VISIBLE}`;
+
 /** A group as one member sees it, or undefined if there is none or a block hides it. */
 export const findGroup = async (services, viewerId, groupId) => {
-  const [group] = await readViews(
-    services,
-    `${GROUPS_WITH_EVENTS} WHERE groups.id = $2 AND ${IS_VISIBLE}`,
-    [viewerId, groupId],
-  );
+  const [group] = await readViews(services, ONE_GROUP, [viewerId, groupId]);
   return group;
 };
 

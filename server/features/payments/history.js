@@ -5,12 +5,17 @@ import {
 } from '../../platform/eventSummaries.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
-const PAYMENTS = `
-  SELECT payments.id, user_id, event_id, group_id, amount_yen, provider_intent_id, state, reason,
-    next_step, refund, disputed, attention, attention_at, payments.created_at, updated_at,
-    ${EVENT_SUMMARY_COLUMNS},
-    (SELECT to_json(people) FROM people WHERE people.id = user_id) AS member
+const paymentsWith = (...columns) => `
+  SELECT payments.id, user_id, event_id, group_id, amount_yen, state, reason, next_step, refund,
+    payments.created_at, updated_at, ${[EVENT_SUMMARY_COLUMNS, ...columns]}
   FROM payments LEFT JOIN events ON events.id = event_id`;
+
+const FOR_MEMBER = paymentsWith();
+
+const FOR_OPERATOR = paymentsWith(
+  'provider_intent_id, disputed, attention, attention_at',
+  '(SELECT to_json(people) FROM people WHERE people.id = user_id) AS member',
+);
 
 const inFlight = ({ nextStep, refund }) => {
   if (PAYMENT_MOVES.includes(nextStep)) {
@@ -32,26 +37,29 @@ const present = row =>
   });
 
 export const readPaymentView = async ({ db }, paymentId) =>
-  present(await db.one(`${PAYMENTS} WHERE payments.id = $1`, [paymentId]));
+  present(await db.one(`${FOR_OPERATOR} WHERE payments.id = $1`, [paymentId]));
 
-/** A member's fees that the provider has confirmed, newest first. */
-export const listPayments = async ({ db }, userId, cursor) => {
-  const [createdAt, id] = readCursor(cursor, ['instant', 'id']);
-  const rows = await db.all(
-    `${PAYMENTS}
-     WHERE user_id = $1 AND state IS NOT NULL AND event_id IS NOT NULL
-       AND (payments.created_at, payments.id) < ($2, $3)
-     ORDER BY payments.created_at DESC, payments.id DESC LIMIT ${PAGE_SIZE + 1}`,
-    [userId, createdAt ?? 'infinity', id],
-  );
-  return toPage(rows.map(present), row => [row.createdAt, row.id]);
+const historyFrom = payments => {
+  const query = `${payments}
+    WHERE user_id = $1 AND state IS NOT NULL AND event_id IS NOT NULL
+      AND (payments.created_at, payments.id) < ($2, $3)
+    ORDER BY payments.created_at DESC, payments.id DESC LIMIT ${PAGE_SIZE + 1}`;
+  return async ({ db }, userId, cursor) => {
+    const [createdAt, id] = readCursor(cursor, ['instant', 'id']);
+    const rows = await db.all(query, [userId, createdAt ?? 'infinity', id]);
+    return toPage(rows.map(present), row => [row.createdAt, row.id]);
+  };
 };
+
+// A member's fees that the provider has confirmed, newest first.
+export const listOwnPayments = historyFrom(FOR_MEMBER);
+export const listMemberPayments = historyFrom(FOR_OPERATOR);
 
 /** The longest waiting first. */
 export const listPaymentsNeedingAttention = async ({ db }, cursor) => {
   const [attentionAt, id] = readCursor(cursor, ['instant', 'id']);
   const rows = await db.all(
-    `${PAYMENTS}
+    `${FOR_OPERATOR}
      WHERE attention_at IS NOT NULL AND (attention_at, payments.id) > ($1, $2)
      ORDER BY attention_at, payments.id LIMIT ${PAGE_SIZE + 1}`,
     [attentionAt ?? '-infinity', id],

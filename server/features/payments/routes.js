@@ -19,7 +19,11 @@ import {
   shape,
   text,
 } from '../../platform/schemas.js';
-import { listPayments, listPaymentsNeedingAttention } from './history.js';
+import {
+  listMemberPayments,
+  listOwnPayments,
+  listPaymentsNeedingAttention,
+} from './history.js';
 import { refundByHand, resolveByHand } from './operatorActions.js';
 
 const payment = shape({
@@ -57,7 +61,7 @@ export const routes = (app, services) => {
         response: { 200: pageOf(payment) },
       },
     },
-    request => listPayments(services, request.user.id, request.query.cursor),
+    request => listOwnPayments(services, request.user.id, request.query.cursor),
   );
 
   app.get(
@@ -84,7 +88,8 @@ export const routes = (app, services) => {
         response: { 200: pageOf(operatorPayment) },
       },
     },
-    request => listPayments(services, request.params.id, request.query.cursor),
+    request =>
+      listMemberPayments(services, request.params.id, request.query.cursor),
   );
 
   const operatorAction = (name, summary, act) =>
