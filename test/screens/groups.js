@@ -1,4 +1,5 @@
 import { TEXT_LIMITS } from '@genchi/domain/limits';
+import { inJapan } from '@genchi/domain/time';
 import {
   joinOnScreen,
   linkTo,
@@ -112,11 +113,11 @@ export const scenes = {
   'fee-declined': async ({ server, openPhone, language }) => {
     const { visitor, link } = await gather(server, WORDS[language], {
       card: TEST_CARDS.declinesAtJoin,
-      startsAt: eveningIn(server, 1),
+      startsAt: inJapan(server.clock.now()).add(30, 'hours').startOf('hour'),
     });
     const phone = await openPhone({ member: visitor, link });
     await joinOnScreen(phone);
-    await phone.getByRole('alert').getByRole('button').waitFor();
+    await phone.getByRole('alert').waitFor();
     return phone;
   },
 

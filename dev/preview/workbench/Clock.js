@@ -4,7 +4,6 @@ import axios from 'axios';
 
 const STEPS = {
   '+1 hour': HOUR,
-  '+6 hours': 6 * HOUR,
   '+1 day': DAY,
   '+1 week': 7 * DAY,
 };

@@ -9,21 +9,25 @@
     13px/1.4 system-ui,
     sans-serif;
 }
+
 * {
   box-sizing: border-box;
   min-width: 0;
   margin: 0;
 }
+
 #workbench {
   display: grid;
   grid-template: 100vh / 1fr 296px;
   background: var(--desk);
 }
+
 a {
   color: var(--accent);
   font-weight: 600;
   text-decoration: none;
 }
+
 button,
 input {
   padding: 4px 7px;
@@ -33,13 +37,16 @@ input {
   font: inherit;
   font-size: 12px;
 }
+
 button,
 summary {
   cursor: pointer;
 }
+
 button:hover {
   border-color: var(--accent);
 }
+
 header,
 form,
 li,
@@ -49,11 +56,13 @@ fieldset {
   justify-content: space-between;
   gap: 6px;
 }
+
 form,
 input,
 details {
   flex: 1;
 }
+
 main {
   display: flex;
   align-items: center;
@@ -62,6 +71,7 @@ main {
   padding: 12px;
   overflow-x: auto;
 }
+
 .phone {
   display: grid;
   grid-template: auto 1fr / 100%;
@@ -80,6 +90,7 @@ main {
     border-radius: 28px;
   }
 }
+
 aside {
   display: flex;
   flex-direction: column;
@@ -117,15 +128,19 @@ aside {
     font-size: 12px;
   }
 }
+
 fieldset {
   flex-wrap: wrap;
-  gap: 6px 2px;
   padding: 0;
   border: 0;
+  > button {
+    flex: 1;
+  }
   form {
     flex-basis: 100%;
   }
 }
+
 .mailbox {
   flex: 1;
   min-height: 180px;
@@ -148,6 +163,7 @@ fieldset {
     white-space: pre-wrap;
   }
 }
+
 .copy {
   flex: none;
   font-family: ui-monospace, monospace;

@@ -8,6 +8,10 @@ export const groupRoutes = [
     component: GroupDetailScreen,
     getId: ({ params }) => params.groupId,
   },
-  { name: 'ConfirmFee', component: ConfirmFeeScreen },
+  {
+    name: 'ConfirmFee',
+    component: ConfirmFeeScreen,
+    options: { gestureEnabled: false },
+  },
   { name: 'StartGroup', component: StartGroupScreen },
 ];

@@ -76,11 +76,10 @@ export const groups = {
     joinsClose: 'Joining closes',
     refund: 'Refunds',
     refundBefore: 'Leave before {{time}}',
-    refundRule:
-      'The fee is refunded in full until then, and not from then on. Leaving before the group is confirmed costs nothing.',
+    refundRule: 'The fee is refunded in full until then, and not from then on.',
+    freeUntilConfirmed: 'Leaving before the group is confirmed costs nothing.',
     noRefund: 'No refund once confirmed',
-    noRefundRule:
-      'Refunds for this meetup ended on {{time}}. Leaving before the group is confirmed costs nothing.',
+    noRefundRule: 'Refunds for this meetup ended on {{time}}.',
   },
   fee: {
     title: 'Confirm the fee',

@@ -72,11 +72,10 @@ export const groups = {
     joinsClose: '募集の締め切り',
     refund: 'キャンセル・返金',
     refundBefore: '{{time}}より前の退出',
-    refundRule:
-      '全額を返金します。それ以降の退出は返金できません。成立前の退出は無料です。',
+    refundRule: '全額を返金します。それ以降の退出は返金できません。',
+    freeUntilConfirmed: '成立前の退出は無料です。',
     noRefund: '成立後は返金できません',
-    noRefundRule:
-      '返金の受付は{{time}}に終了しました。成立前の退出は無料です。',
+    noRefundRule: '返金の受付は{{time}}に終了しました。',
   },
   fee: {
     title: 'お申し込みの確認',
@@ -101,12 +100,12 @@ export const groups = {
     action: 'グループを退出',
     title: 'グループを退出しますか？',
     outcome: {
-      release: '{{fee}}の仮押さえは解除され、請求はありません。',
+      release: '{{fee}}の仮押さえは解除されます。',
       refund: '参加費{{fee}}は全額返金されます。',
       no_refund: '返金期限を過ぎているため、参加費{{fee}}は返金されません。',
       nothing_paid: '請求はありません。',
     },
-    chat: '退出するとチャットは読めなくなります。',
+    chat: 'チャットは読めなくなります。',
     confirm: '退出する',
     stay: '退出しない',
     done: 'グループを退出しました。',
@@ -121,7 +120,7 @@ export const groups = {
   },
   celebration: {
     title: 'グループ成立！',
-    message: '仲間がそろいました。当日の待ち合わせをチャットで相談しましょう。',
+    message: '仲間がそろいました。\nチャットで当日の相談をしましょう。',
     chat: 'あいさつする',
   },
   start: {
@@ -140,7 +139,7 @@ export const groups = {
     noteHint: '参加前の人にも表示されます。',
     review: '確認画面へ',
     similar: '条件の近いグループが募集中です',
-    similarHint: '新しく作るより、参加するほうが早く成立します。',
+    similarHint: 'こちらに参加すると、早く成立します。',
   },
   mine: {
     upcoming: '参加予定',
@@ -150,7 +149,7 @@ export const groups = {
     empty: {
       upcoming: {
         title: '参加予定はまだありません',
-        message: '行く予定のイベントを探して、グループに参加してみましょう。',
+        message: '行く予定のイベントを探して、\nグループに参加してみましょう。',
       },
       past: {
         title: '過去のグループはありません',

@@ -3,7 +3,7 @@ import { Icon, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 
 /** A labelled value in a Section, with an optional line of small print. */
-export const Fact = ({ icon, label, value, detail, right }) => (
+export const Fact = ({ icon, label, value, detail, children }) => (
   <View style={styles.row}>
     <Icon name={icon} color="accent" style={styles.icon} />
     <View style={styles.words}>
@@ -12,8 +12,8 @@ export const Fact = ({ icon, label, value, detail, right }) => (
       </Text>
       {Boolean(value) && <Text variant="bodyBold">{value}</Text>}
       {Boolean(detail) && <Text variant="small">{detail}</Text>}
+      {children}
     </View>
-    {right}
   </View>
 );
 

@@ -71,7 +71,6 @@ export const FeeConfirmation = ({ group, action, send, onPaid, onBack }) => {
           role="alert"
           icon="alert-circle"
           text={errorText(payment.error)}
-          action={payment.error.code === 'card_declined' && changeCard}
         />
       )}
       <View style={styles.total}>
@@ -80,13 +79,17 @@ export const FeeConfirmation = ({ group, action, send, onPaid, onBack }) => {
         </Text>
         <Text variant="headline">{yenText(FEE_YEN)}</Text>
       </View>
-      <Button
-        variant="pay"
-        title={action}
-        busy={payment.busy}
-        disabled={!online}
-        onPress={payment.run}
-      />
+      {payment.error?.code === 'card_declined' ? (
+        <Button icon="card-outline" {...changeCard} />
+      ) : (
+        <Button
+          variant="pay"
+          title={action}
+          busy={payment.busy}
+          disabled={!online}
+          onPress={payment.run}
+        />
+      )}
     </>
   );
 

@@ -1,7 +1,7 @@
 import { membersToConfirm } from '@genchi/domain/groups';
 import { FEE_YEN } from '@genchi/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { Section } from '../../../components/common';
+import { Section, Text } from '../../../components/common';
 import { useNow } from '../../../hooks/useNow';
 import { useWording } from '../../../hooks/useWording';
 import { Fact } from './Fact';
@@ -64,7 +64,11 @@ export const FeeTerms = ({ group, ...section }) => {
             ? t('terms.refundRule')
             : t('terms.noRefundRule', { time })
         }
-      />
+      >
+        {!isChargedAtOnce(group) && (
+          <Text variant="small">{t('terms.freeUntilConfirmed')}</Text>
+        )}
+      </Fact>
     </Section>
   );
 };

@@ -1,12 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Icon,
-  IconButton,
-  Section,
-  Tappable,
-} from '../../../components/common';
+import { Icon, Section, Tappable, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 import { useMe } from '../../../hooks/useMe';
 import { EventSummaryRow } from '../../events/components/EventSummaryRow';
@@ -22,14 +17,9 @@ export const GroupPlan = ({ group }) => {
   const me = useMe();
   const { id: groupId, eventId, starter, meetSpot, note } = group;
 
-  const reportButton = starter && starter.id !== me.id && (
-    <IconButton
-      plain
-      icon="flag-outline"
-      label={t('detail.reportNote')}
-      onPress={() => openReport({ target: starter, groupId, subject: 'note' })}
-    />
-  );
+  const canReport = starter && starter.id !== me.id;
+  const reportNote = () =>
+    openReport({ target: starter, groupId, subject: 'note' });
 
   return (
     <Section>
@@ -57,8 +47,16 @@ export const GroupPlan = ({ group }) => {
           icon="chatbox-ellipses-outline"
           label={t('detail.note')}
           detail={note}
-          right={reportButton}
-        />
+        >
+          {canReport && (
+            <Tappable onPress={reportNote} style={styles.report}>
+              <Icon name="flag-outline" size={14} color="secondary" />
+              <Text variant="caption" color="secondary">
+                {t('detail.reportNote')}
+              </Text>
+            </Tappable>
+          )}
+        </Fact>
       )}
     </Section>
   );
@@ -70,6 +68,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.s,
     padding: SPACING.m,
+  },
+  report: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: SPACING.xs,
+    marginBottom: -12,
   },
   summary: { flex: 1 },
   seats: { gap: 12, padding: SPACING.m },

@@ -54,7 +54,8 @@ const useStyles = makeStyles(({ colors }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.xs,
+    rowGap: SPACING.xs,
+    columnGap: SPACING.s,
   },
   places: { flexDirection: 'row', gap: 2 },
   empty: {
