@@ -1,4 +1,5 @@
 export const IMPORT_LIMITS = { megabytes: 5, rows: 5000 };
+export const MAX_IMPORT_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 
 export const CSV_ENCODINGS = { 'utf-8': 'UTF-8', shift_jis: 'Shift_JIS' };
 

@@ -89,6 +89,11 @@ export const LISTING_ERRORS = {
     en: 'This row has more cells than the header. Put quotation marks around text that contains the separator.',
     ja: '見出しよりセルが多い行です。区切り文字を含む値は引用符（"）で囲んでください。',
   },
+  lone_cell: {
+    status: 400,
+    en: 'This row has only one cell filled. Complete it, or remove it if it is a note or subheading.',
+    ja: 'セルが1つしか入力されていない行です。注記や小見出しであれば削除してください。',
+  },
   date_in_text_column: {
     status: 400,
     en: 'The spreadsheet turned this text into a date. Format the cell as text and type it again.',

@@ -90,6 +90,13 @@ test('300 dates come in from a workbook, a Shift_JIS CSV and pasted cells', asyn
     await press(page.getByRole('main'), 'Import');
   };
 
+  const [template] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Download template'),
+  ]);
+  await page.getByLabel('Choose a file').setInputFiles(await template.path());
+  await expect(page.getByRole('alert')).toContainText('no listings');
+
   await choose('tour.xlsx', await asWorkbook(tour('Workbook Tour')));
   await listAll();
 

@@ -104,6 +104,7 @@ test.each([
   ['ends_at', '', 'required'],
   ['title', '　', 'required'],
   ['artists', 'a'.repeat(61), 'too_long'],
+  ['area', '', 'required'],
   ['category', 'sport', 'unknown_category'],
 ])('%s written %s is refused as %s', async (column, cell, code) => {
   expect(await readWith(column, cell)).toMatchObject({
@@ -115,6 +116,7 @@ test.each([
 test.each([
   ['missing_column', `${HEADER.slice(1)}\n${ROW.slice(1)}`],
   ['repeated_column', `${HEADER},会場\n${ROW},Dome`],
+  ['lone_cell', `${HEADER}\n${ROW}\n※雨天決行`],
   ['extra_cells', `${HEADER}\n${ROW}one,two`],
 ])('the shape of a table can give %s', async (code, text) => {
   expect((await read(text)).errors).toMatchObject([{ code }]);

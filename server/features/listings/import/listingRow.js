@@ -60,6 +60,8 @@ const readArea = choiceReader(
 const readList = text =>
   text.split(LIST_SEPARATORS.find(separator => separator.test(text)));
 
+const quote = text => text.slice(0, QUOTED_LENGTH).toWellFormed();
+
 // Reads cells by column. Each column keeps its first fault, which is the one that names the cause.
 const cellReader = (cells, positions) => {
   const faults = new Map();
@@ -67,8 +69,13 @@ const cellReader = (cells, positions) => {
 
   const blame = (column, { code, values }) => {
     if (!faults.has(column)) {
-      const value = textOf(column).slice(0, QUOTED_LENGTH).toWellFormed();
-      faults.set(column, { column, code, values, value });
+      const value = quote(textOf(column));
+      faults.set(column, {
+        column,
+        code: value ? code : 'required',
+        values,
+        value,
+      });
     }
   };
 
@@ -137,6 +144,14 @@ const lacksStartTime = (startCell, { startsAt, endsAt }) =>
 export const readListingRow = (cells, { positions, width }) => {
   if (cells.slice(width).some(cell => cell.trim())) {
     return { faults: [{ column: null, code: 'extra_cells' }] };
+  }
+  const filled = cells.filter(cell => String(cell).trim());
+  if (filled.length === 1) {
+    return {
+      faults: [
+        { column: null, code: 'lone_cell', value: quote(String(filled[0])) },
+      ],
+    };
   }
   const reader = cellReader(cells, positions);
   const listing = validate(reader);

@@ -1,5 +1,9 @@
 import { errorMessage, ERRORS, Refusal } from '@genchi/domain/errors';
-import { CSV_ENCODINGS, IMPORT_LIMITS } from '@genchi/domain/eventImport';
+import {
+  CSV_ENCODINGS,
+  IMPORT_LIMITS,
+  MAX_IMPORT_BYTES,
+} from '@genchi/domain/eventImport';
 import { MINUTE } from '@genchi/domain/time';
 import { requestLanguage } from '../../../platform/language.js';
 import {
@@ -42,7 +46,7 @@ const outcome = {
 
 const readRequest = async request => {
   const file = await readUpload(request, {
-    maxBytes: IMPORT_LIMITS.megabytes * 1024 * 1024,
+    maxBytes: MAX_IMPORT_BYTES,
     tooLarge: new Refusal('import_too_large', { values: IMPORT_LIMITS }),
   });
   const { errors, ...read } = await readListings(file, request.query.encoding);

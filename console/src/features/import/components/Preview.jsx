@@ -1,3 +1,5 @@
+import { Refusal } from '@genchi/domain/errors';
+import { IMPORT_LIMITS, MAX_IMPORT_BYTES } from '@genchi/domain/eventImport';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/common/Banner.jsx';
@@ -9,13 +11,20 @@ import { importEvents } from '../../../services/events.js';
 import { showToast } from '../../../store/useToastStore.js';
 import { ErrorTable, ListingTable } from './PreviewTables.jsx';
 
+const fetchPreview = async upload => {
+  if (upload.file.size > MAX_IMPORT_BYTES) {
+    throw new Refusal('import_too_large', { values: IMPORT_LIMITS });
+  }
+  return importEvents({ ...upload, dryRun: true });
+};
+
 /** `turn` tells one chosen file from the next, as two may share a name and size. */
 export const Preview = ({ turn, upload, onImported }) => {
   const { t } = useTranslation('import');
   const format = useFormat();
   const preview = useQuery({
     queryKey: ['importPreview', turn, upload.encoding, format.language],
-    queryFn: () => importEvents({ ...upload, dryRun: true }),
+    queryFn: () => fetchPreview(upload),
     staleTime: 'static',
     gcTime: 0,
   });
