@@ -37,6 +37,7 @@ export const createPeerLink = ({ settings, log }, onListening) => {
   };
 
   return {
+    /** Until this resolves, a socket would miss what other processes send. */
     firstListening,
     connect: () => {
       // The adapter retries after any failure, so an unwanted attempt is left unanswered.

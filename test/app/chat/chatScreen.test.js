@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { SpeechBubble } from '../../../src/features/chat/components/SpeechBubble';
 import { useChatSync } from '../../../src/features/chat/hooks/useChatSync';
 import { GroupChatScreen } from '../../../src/features/chat/screens/GroupChatScreen';
@@ -113,11 +113,15 @@ test('a failed send keeps its text, and the retry keeps its client id', async ()
 
 test('what is typed during a slow send stays in the box', async () => {
   await openChat();
-  socket.answers.message = () => new Promise(() => {});
+  let acknowledge;
+  socket.answers.message = payload =>
+    new Promise(resolve => {
+      acknowledge = () => resolve(accept(payload));
+    });
   await type('First.');
   await fireEventAsync.press(sendButton());
   await type('First.Second');
-  await socket.receive('message', accept(sent('message')[0]).message);
+  await act(async () => acknowledge());
 
   expect(box()).toHaveDisplayValue('Second');
 });
@@ -186,8 +190,9 @@ test("an avatar opens the member's card", async () => {
 });
 
 test('a read-only chat offers no way to write', async () => {
-  await openChat(undefined, { isReadOnly: true });
+  await openChat(undefined, { isReadOnly: true, status: 'cancelled' });
 
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
   expect(screen.getByText(/^This chat is now read-only/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
   expect(screen.queryByLabelText("I'm here")).toBeNull();

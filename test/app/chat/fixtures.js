@@ -55,6 +55,7 @@ export const meetup = changes => ({
   venueName: 'Harbour Arena',
   meetAt: fromNow(2 * HOUR),
   meetSpot: 'Gate 2',
+  status: 'confirmed',
   members: [
     { ...REN, isStarter: true, spotMe: 'Red cap', arrival: null },
     { ...ME, isStarter: false, spotMe: '', arrival: null },

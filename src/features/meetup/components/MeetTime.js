@@ -1,3 +1,4 @@
+import { isLive } from '@genchi/domain/groups';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/common';
@@ -5,6 +6,7 @@ import { RADIUS, SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 import { makeStyles } from '../../../hooks/useTheme';
 import { useWording } from '../../../hooks/useWording';
+import { StatusChip } from '../../groups/components/StatusChip';
 import { countdownTo } from '../countdown';
 
 export const MeetTime = ({ meetup, variant }) => {
@@ -15,6 +17,7 @@ export const MeetTime = ({ meetup, variant }) => {
   return (
     <View style={styles.row}>
       <Text variant={variant}>{dateText(meetup.meetAt, 'dateTime')}</Text>
+      {!isLive(meetup) && <StatusChip status={meetup.status} />}
       {countdown && !meetup.isReadOnly && (
         <View style={styles.countdown}>
           <Text variant="captionBold" color="onAccent">
