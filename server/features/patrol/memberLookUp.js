@@ -10,21 +10,24 @@ const NICKNAME_KEY = 'lookup_key(nickname) COLLATE "C"';
 const EMAIL_KEY = 'email COLLATE "C"';
 
 // A range, since a prepared LIKE cannot use the index.
-const startsWithTyped = key =>
-  `${key} BETWEEN lookup_key($1) AND lookup_key($1) || U&'\\+10FFFF'`;
+const FIRST_MATCH = 'lookup_key($1)';
+const LAST_MATCH = "lookup_key($1) || U&'\\+10FFFF'";
+const BEFORE_ANY_ID = '00000000-0000-0000-0000-000000000000';
 
 // $2 and $3 are the cursor: whether the last row matched by address, and its id.
+// It is folded into the one lower bound, because given two, the scan may start from the looser.
 const matchesBy = (key, byEmail, condition) => `
   (SELECT id, ${byEmail} AS by_email, ${key} AS key FROM users
-   WHERE ${startsWithTyped(key)} AND ${condition}
-     AND (${key}, id) > (coalesce((SELECT ${key} FROM users WHERE id = $3 AND $2 = ${byEmail}), ''), $3)
+   WHERE ${condition} AND ${key} <= ${LAST_MATCH} AND (${key}, id) > (
+     greatest(${FIRST_MATCH}, (SELECT ${key} FROM users WHERE id = $3 AND $2 = ${byEmail})),
+     CASE WHEN $2 = ${byEmail} THEN $3 ELSE '${BEFORE_ANY_ID}' END)
    ORDER BY key, id LIMIT ${PAGE_SIZE + 1})`;
 
 const FIND_BY_PREFIX = `
   SELECT ${LISTED_COLUMNS}, by_email FROM (
     ${matchesBy(NICKNAME_KEY, false, '$2::boolean IS NOT true')}
     UNION ALL
-    ${matchesBy(EMAIL_KEY, true, `(${startsWithTyped(NICKNAME_KEY)}) IS NOT true`)}
+    ${matchesBy(EMAIL_KEY, true, `(${NICKNAME_KEY} BETWEEN ${FIRST_MATCH} AND ${LAST_MATCH}) IS NOT true`)}
   ) found JOIN people USING (id) JOIN users USING (id)
   ORDER BY by_email, key, id LIMIT ${PAGE_SIZE + 1}`;
 
