@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { Avatar } from '../../../components/common/Person.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
 
@@ -25,7 +24,6 @@ export const Standing = ({ member }) => {
           </div>
         ))}
       </dl>
-      <Link to={`/members/${member.id}`}>{t('standing.more')}</Link>
     </div>
   );
 };

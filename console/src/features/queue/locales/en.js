@@ -7,6 +7,7 @@ export default {
   waited: 'Waiting {{age}}',
   column: {
     person: 'Reported person',
+    status: 'Status',
     reasons: 'Reasons',
     reports: 'Reports',
     waiting: 'Age',

@@ -7,6 +7,7 @@ export default {
   waited: '{{age}}経過',
   column: {
     person: '対象のメンバー',
+    status: '状態',
     reasons: '理由',
     reports: '件数',
     waiting: '待ち時間',

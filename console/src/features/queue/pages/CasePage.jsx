@@ -52,9 +52,14 @@ const Case = ({ userId }) => {
       lead={<CaseLabels member={member.data} />}
       back="/queue"
       actions={
-        <Button variant="secondary" to={nextCasePath(userId, cases.data)}>
-          {t(member.data.hasOpenCase ? 'skip' : 'next')}
-        </Button>
+        <>
+          <Button variant="plain" to={`/members/${userId}`}>
+            {t('standing.more')}
+          </Button>
+          <Button variant="secondary" to={nextCasePath(userId, cases.data)}>
+            {t(member.data.hasOpenCase ? 'skip' : 'next')}
+          </Button>
+        </>
       }
     >
       <Loaded query={reports}>

@@ -16,13 +16,17 @@ import { useCases } from '../hooks/useCases.js';
 const caseColumns = t => [
   {
     header: t('column.person'),
-    cell: ({ person, flagged, status }) => (
+    cell: ({ person, flagged }) => (
       <div className="row">
         <PersonLink person={person} to={`/queue/${person.id}`} />
         {flagged && <Flag />}
-        {status !== 'active' && <MemberStatus status={status} />}
       </div>
     ),
+  },
+  {
+    header: t('column.status'),
+    cell: ({ status }) => <MemberStatus status={status} />,
+    fit: true,
   },
   {
     header: t('column.reasons'),
