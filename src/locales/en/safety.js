@@ -29,8 +29,8 @@ export const safety = {
       "You won't see each other's profiles, groups or messages. They aren't told.",
     urgent:
       "If you're in danger now, find venue staff or call the police on 110.",
-    shared_one: "You're still in a group together",
-    shared_other: "You're still in {{count}} groups together",
+    shared_one: 'You share a group. Leave it?',
+    shared_other: 'You share these groups. Leave them?',
   },
   card: {
     meetups_one: '{{count}} meetup completed',

@@ -49,8 +49,10 @@ export const ReportSheet = () => {
     },
   );
 
-  const close = async () => {
-    if (!hasDetails || (await confirmDiscard())) {
+  const close = () => {
+    if (hasDetails) {
+      confirmDiscard().then(agreed => agreed && closeSheet());
+    } else {
       closeSheet();
     }
   };

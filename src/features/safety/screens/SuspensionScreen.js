@@ -13,7 +13,7 @@ export const SuspensionScreen = ({ navigation }) => {
   const leave = useAction(signOut);
   const open = screen => () => navigation.navigate(screen);
   return (
-    <Screen scroll ground="grouped" onRefresh={() => refreshTopics('me')}>
+    <Screen scroll onRefresh={() => refreshTopics('me')}>
       <SanctionLetter
         query={query}
         icon="pause-circle"
