@@ -13,7 +13,7 @@ const SEND = `
   channel AS (
     SELECT last_seq, CASE
       WHEN is_read_only THEN 'chat_read_only'
-      WHEN (SELECT count(*) FROM messages WHERE kind = 'user' AND user_id = $2 AND sent_at BETWEEN $6 AND $5)
+      WHEN (SELECT count(*) FROM messages WHERE kind = 'user' AND user_id = $2 AND sent_at BETWEEN $6 AND $7)
         >= ${SEND_LIMIT.max} THEN 'rate_limited'
       END AS refusal
     FROM ${readableChannels('$2', '$5')} readable
@@ -42,7 +42,9 @@ export const sendMessage = async (services, userId, input) => {
     text,
     clientId,
     now,
-    new Date(now - SEND_LIMIT.windowMs),
+    new Date(now.getTime() - SEND_LIMIT.windowMs),
+    // Another server's clock may be ahead of this one's.
+    new Date(now.getTime() + SEND_LIMIT.windowMs),
   ]);
   if (row?.id) {
     const message = {
