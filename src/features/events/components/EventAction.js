@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, Text } from '../../../components/common';
 import { useWording } from '../../../hooks/useWording';
 
-/** A member has one seat per event, so someone who has one is led to it. */
+/** Leads a member to their seat. Starting a group is played down while another has room. */
 export const EventAction = ({ event, ownGroup }) => {
   const { t } = useTranslation('events');
   const { yenText } = useWording();
   const { navigate } = useNavigation();
+  const canJoinOne = event.groups.some(group => !group.joinRefusal);
   return ownGroup ? (
     <Button
       title={t('openOwnGroup')}
@@ -18,6 +19,7 @@ export const EventAction = ({ event, ownGroup }) => {
     <>
       <Button
         icon="add"
+        variant={canJoinOne ? 'secondary' : 'primary'}
         title={t('startGroup')}
         onPress={() => navigate('StartGroup', { eventId: event.id })}
       />

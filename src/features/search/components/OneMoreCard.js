@@ -26,14 +26,14 @@ export const OneMoreCard = ({ group }) => {
             time: dateText(group.meetAt, 'time'),
           })}
         </Text>
-        <Seats group={group} />
+        <Seats group={group} size={24} />
       </View>
     </Card>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { width: 284, gap: 12, padding: 12, justifyContent: 'space-between' },
+  card: { width: 300, gap: 12, padding: 12, justifyContent: 'space-between' },
   group: {
     gap: SPACING.s,
     paddingTop: 10,

@@ -70,6 +70,7 @@ export const SearchResults = ({
       renderItem={({ item }) => <EventCard event={item} onPress={openEvent} />}
       empty={
         <EmptyState
+          style={styles.empty}
           title={t('noMatch')}
           message={t('noMatchHint')}
           action={{
@@ -83,4 +84,7 @@ export const SearchResults = ({
   );
 };
 
-const styles = StyleSheet.create({ note: { marginBottom: SPACING.s } });
+const styles = StyleSheet.create({
+  note: { marginBottom: SPACING.s },
+  empty: { paddingVertical: 0 },
+});
