@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { EventDetailScreen } from '../../src/features/events/screens/EventDetailScreen';
+import { tap } from './support/gestures';
 import { listedEvent } from './support/listedEvent';
 import { renderScreen } from './support/render';
 
@@ -8,7 +9,12 @@ const openEvent = async overrides => {
   const rendered = await renderScreen(EventDetailScreen, {
     params: { eventId: 'Night' },
     replies: {
-      'GET /events/Night': listedEvent('Night', { groups: [], groupsCursor: null, isWatching: false, ...overrides }),
+      'GET /events/Night': listedEvent('Night', {
+        groups: [],
+        groupsCursor: null,
+        isWatching: false,
+        ...overrides,
+      }),
       'PUT /events/Night/watch': '',
       'DELETE /events/Night/watch': '',
     },
@@ -17,23 +23,28 @@ const openEvent = async overrides => {
   return rendered;
 };
 
-const press = async name => fireEventAsync.press(await screen.findByRole('button', { name }));
-
 test('an event with no groups can be watched, or given its first', async () => {
   const { currentRoute } = await openEvent();
-  await press('Tell me when a group starts');
-  await press('Turn off');
-  expect(await screen.findByText('Tell me when a group starts')).toBeOnTheScreen();
-  await press('Start group');
-  expect(currentRoute()).toMatchObject({ name: 'StartGroup', params: { eventId: 'Night' } });
+  await tap('Tell me when a group starts');
+  await tap('Turn off');
+  expect(
+    await screen.findByText('Tell me when a group starts'),
+  ).toBeOnTheScreen();
+  await tap('Start group');
+  expect(currentRoute()).toMatchObject({
+    name: 'StartGroup',
+    params: { eventId: 'Night' },
+  });
 });
 
 test("sharing hands the public page to the phone's share sheet", async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await openEvent();
-  await press('Share');
+  await tap('Share');
   expect(share).toHaveBeenCalledWith({
-    message: expect.stringContaining('https://api.genchi.test/share/events/Night'),
+    message: expect.stringContaining(
+      'https://api.genchi.test/share/events/Night',
+    ),
   });
 });
 
