@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
+import { MINUTE } from '@genchi/domain/time';
 import { runModel } from '../model/runModel.js';
 
 // A history mostly waits for its database, so several are played side by side.
@@ -13,7 +14,11 @@ const { values } = parseArgs({
 });
 
 console.log(`Playing ${values.steps} steps from seed ${values.seed}.`);
-const tally = {};
+const tally = { operations: 0 };
+setInterval(
+  () => console.log(`${tally.operations} operations so far.`),
+  MINUTE,
+).unref();
 await Promise.all(
   Array.from({ length: DATABASES }, (_, at) =>
     runModel({

@@ -1,10 +1,10 @@
 import { emitTo, userRoom } from '../../platform/live.js';
-import { readSeats } from './seats.js';
 
 const TOPICS = ['group', 'myGroups', 'event', 'meetup'];
 
 export const WATCH_ROOM_PREFIX = 'group:';
 
+/** Has these members, and anyone looking at the group, fetch it again. */
 export const announceToSeats = (services, groupId, seats) =>
   emitTo(
     services,
@@ -12,7 +12,3 @@ export const announceToSeats = (services, groupId, seats) =>
     'changed',
     { topics: TOPICS },
   );
-
-/** Has a group's members, and anyone looking at it, fetch it again. */
-export const announceGroupChange = async (services, groupId) =>
-  announceToSeats(services, groupId, await readSeats(services, groupId));

@@ -4,7 +4,7 @@ import {
   eventSummaryOf,
 } from '../../platform/eventSummaries.js';
 import { settleLater } from '../payments/settle.js';
-import { announceGroupChange } from './announce.js';
+import { announceToSeats } from './announce.js';
 import { reasonForLeaving, vacateSeat } from './leaving.js';
 import { lockGroup } from './locks.js';
 import { closeReservations } from './reservations.js';
@@ -84,5 +84,5 @@ export const listFutureSeats = async ({ db, clock }, userId) => {
 
 export const clearGroupNote = async (tx, groupId) => {
   await tx.db.run("UPDATE groups SET note = '' WHERE id = $1", [groupId]);
-  await announceGroupChange(tx, groupId);
+  announceToSeats(tx, groupId, await readSeats(tx, groupId));
 };

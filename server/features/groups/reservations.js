@@ -106,6 +106,7 @@ export const reserve = async (tx, request) => {
     purpose === 'start' ? await readDraft(tx, request.input, event) : null;
   const pending = earlier.find(other => other.state === 'pending');
   if (pending) {
+    // Spreading makes a join's missing draft comparable too.
     const isSame =
       asksTheSame(pending) &&
       isDeepStrictEqual({ ...pending.draft }, { ...draft });
@@ -118,6 +119,7 @@ export const reserve = async (tx, request) => {
     if (!isOutdated && !pending.isStalled) {
       throw new Refusal('join_in_progress');
     }
+    // The member walked away from that one, so it gives way.
     await lockGroupsOf(tx, event, [groupId, pending.groupId]);
     await settleLater(
       tx,
