@@ -79,6 +79,18 @@ test('someone aged 17 is refused at the first step, until the date is corrected'
   expect(await screen.findByText(/12 April 1998/)).toBeOnTheScreen();
 });
 
+test('a missing agreement is pointed out beside the box and at the top of the screen', async () => {
+  await startApp();
+  await fill('Nickname', 'Hana');
+  await fill('Birth date', '19980412');
+  await tap('Next');
+
+  expect(
+    await screen.findAllByText('Agree to the rules to continue.'),
+  ).toHaveLength(2);
+  await expectStep(1);
+});
+
 test('sign-up can be finished without a card, and leaves no draft behind', async () => {
   const { server, world } = await startApp();
   await fillBasics();

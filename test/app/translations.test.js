@@ -37,8 +37,9 @@ const stringsOf = language =>
     ),
   );
 
+// One language may need `count` only to choose between its plural forms.
 const placeholders = text =>
-  [...new Set(captures(text, /{{([\w.]+)}}/g))].sort().join();
+  [...new Set(captures(text, /{{(?!count})([\w.]+)}}/g))].sort().join();
 
 /** The keys that a literal could name in this file. A `${…}` stands for any one step. */
 const keyPattern = (literal, { text }) => {

@@ -46,7 +46,7 @@ export const profile = {
     note: 'お知らせやメールもこの言語で届きます。',
   },
   preferences: {
-    title: 'お知らせ・メール設定',
+    title: '通知設定',
     inApp: 'アプリ内のお知らせ',
     byMail: 'メール',
     alwaysMailed:

@@ -93,6 +93,12 @@ export const useSignUpForm = () => {
   const next = async () => {
     if (await form.trigger(STEP_FIELDS[step - 1], { shouldFocus: true })) {
       goToStep(step + 1);
+    } else if (
+      STEP_FIELDS[0].find(name => form.getFieldState(name).invalid) ===
+      'agreedToRules'
+    ) {
+      // A checkbox takes no focus, and on a small phone its error may be out of sight.
+      showError({ code: 'rules_not_agreed' });
     }
   };
 
