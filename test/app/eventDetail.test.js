@@ -5,7 +5,7 @@ import { tap } from './support/gestures';
 import { listedEvent } from './support/listedEvent';
 import { renderScreen } from './support/render';
 
-const openEvent = async overrides => {
+const openEvent = async (overrides, replies) => {
   const rendered = await renderScreen(EventDetailScreen, {
     params: { eventId: 'Night' },
     replies: {
@@ -17,6 +17,7 @@ const openEvent = async overrides => {
       }),
       'PUT /events/Night/watch': '',
       'DELETE /events/Night/watch': '',
+      ...replies,
     },
   });
   await screen.findByRole('heading', { name: 'Night' });
@@ -52,4 +53,33 @@ test('a cancelled event says so and takes no group', async () => {
   await openEvent({ cancelledAt: new Date().toISOString() });
   expect(screen.getByText(/cancelled/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start group' })).toBeNull();
+});
+
+test('the part filter reaches groups beyond the first page', async () => {
+  const groupOf = (nickname, part) => {
+    const starter = { id: nickname, nickname, avatarPreset: 0 };
+    return {
+      id: nickname,
+      part,
+      starter,
+      members: [starter],
+      memberCount: 1,
+      capacity: 6,
+      status: 'open',
+      meetAt: new Date().toISOString(),
+    };
+  };
+  const groups = [groupOf('Aoi', 'before'), groupOf('Ren', 'after')];
+  await openEvent(
+    { groups: groups.slice(0, 1), groupsCursor: 'more' },
+    {
+      'GET /events/Night/groups': ({ params: { part } }) => ({
+        items: groups.filter(group => group.part === (part ?? 'before')),
+        nextCursor: null,
+      }),
+    },
+  );
+  await tap('After the show', 'radio');
+  expect(await screen.findByText('Started by Ren')).toBeOnTheScreen();
+  expect(screen.queryByText('Started by Aoi')).toBeNull();
 });
