@@ -13,8 +13,9 @@ RETURN (week::bigint << 32) + hashtext(piece);
 
 -- A token for every character, every pair of neighbours and every label.
 -- The stated cost keeps the planner from working them out row by row.
+-- With JIT on, as it is in autovacuum and a restore, each call would be compiled: 130 times the work.
 CREATE FUNCTION search_tokens(week integer, folded text, labels text[]) RETURNS bigint[]
-LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000
+LANGUAGE sql IMMUTABLE PARALLEL SAFE COST 10000 SET jit = off
 RETURN ARRAY(
   SELECT search_token(week, substr(line, at, size))
   FROM string_to_table(folded, E'\n') line, (VALUES (1), (2)) sizes (size),
