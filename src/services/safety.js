@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import { api } from './api';
 
 export const memberCardQuery = userId => ({
@@ -34,4 +35,10 @@ export const deletionQuery = {
   meta: { persist: false },
 };
 
-export const deleteAccount = () => api.delete('/me');
+// Deleting revokes the session. If another request learns that first, this reply is dropped as stale.
+export const deleteAccount = () =>
+  api.delete('/me').catch(error => {
+    if (!isCancel(error)) {
+      throw error;
+    }
+  });

@@ -4,7 +4,6 @@ import { retireCustomer } from '../cards/customers.js';
 import { eraseChatIdentity } from '../chat/moderation.js';
 import { eraseDiscoveryData } from '../discovery/erasure.js';
 import { removeFromFutureGroups } from '../groups/removal.js';
-import { settleNow } from '../payments/settle.js';
 import { removeAvatar } from '../profile/avatars.js';
 import { lockAccounts } from './accountLocks.js';
 import { retainIdentity } from './identities.js';
@@ -22,20 +21,17 @@ const eraseProfile = async (tx, userId) => {
   await tx.db.run('DELETE FROM notices WHERE user_id = $1', [userId]);
 };
 
-export const deleteAccount = async (services, userId) => {
-  const paymentIds = await inTransaction(services, async tx => {
+export const deleteAccount = (services, userId) =>
+  inTransaction(services, async tx => {
     const [account] = await lockAccounts(tx, [userId]);
     if (account.status === 'deleted') {
-      return [];
+      return;
     }
-    const returned = await removeFromFutureGroups(tx, userId, 'deleted');
+    await removeFromFutureGroups(tx, userId, 'deleted');
     await retireCustomer(tx, userId);
     await retainIdentity(tx, account);
     await eraseChatIdentity(tx, userId);
     await eraseDiscoveryData(tx, userId);
     await eraseProfile(tx, userId);
     await closeEverySession(tx, userId);
-    return returned;
   });
-  await settleNow(services, paymentIds);
-};

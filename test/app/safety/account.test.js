@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeleteAccountScreen } from '../../../src/features/safety/screens/DeleteAccountScreen';
 import { refreshTopics } from '../../../src/services/queryClient';
+import { endSession } from '../../../src/store/useSessionStore';
 import { tap } from '../support/gestures';
 import { createWorld, ME, renderScreen } from '../support/render';
 import { renderApp } from '../support/renderApp';
@@ -31,6 +32,18 @@ test('the last question before deletion names a refund that lapsed while the scr
 
   await tap('Delete for good');
   expect(await world.tokenStore.read()).toBeNull();
+});
+
+test('deletion is confirmed even if the session ends before its reply arrives', async () => {
+  await renderScreen(DeleteAccountScreen, {
+    replies: { 'GET /me/deletion': { seats: [] }, 'DELETE /me': endSession },
+  });
+  await screen.findByText('You have no upcoming groups.');
+  await tap('Delete my account');
+  await tap('Delete for good');
+  expect(
+    await screen.findByText('Your account has been deleted.'),
+  ).toBeOnTheScreen();
 });
 
 test('a suspension shows its reason whichever screen was open, and lifting it brings the app back', async () => {
