@@ -35,17 +35,13 @@ for (let count = 0; count < kills; count += 1) {
   }
 }
 
-try {
-  const { joins, intents, yen, violations } = await runCrashes({
-    databaseUrl: cluster.databaseUrl,
-    blows,
-    onBlow: ({ call }) => process.stdout.write(call ? '.' : 'R'),
-  });
-  console.log(`
+const { joins, intents, yen, violations } = await runCrashes({
+  databaseUrl: cluster.databaseUrl,
+  blows,
+  onBlow: ({ call }) => process.stdout.write(call ? '.' : 'R'),
+});
+console.log(`
 ${kills} servers killed and ${blows.length - kills} PostgreSQL restarts, over ${joins} joins and ${intents} intents.
 Charged: ¥${yen.provider} at the provider, ¥${yen.ledger} in our ledger, ¥${yen.seats} due for confirmed seats.
 ${violations.join('\n') || 'No violations.'}`);
-  process.exitCode = violations.length > 0 ? 1 : 0;
-} finally {
-  await cluster.remove();
-}
+process.exitCode = violations.length > 0 ? 1 : 0;

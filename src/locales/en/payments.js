@@ -51,6 +51,10 @@ export const payments = {
           'Refunded on {{date}}. Your card issuer may take a while to show it.',
       },
       failed: { label: 'Failed', meaning: 'You were not charged.' },
+      refundFailed: {
+        label: 'Refund delayed',
+        meaning: "The refund didn't reach your card. Our team has been told.",
+      },
       capture: {
         label: 'Charging',
         meaning: 'The group is confirmed, so the fee is being charged.',

@@ -24,7 +24,7 @@ export const payments = {
       },
       refund: {
         title: '早めの退出なら全額返金',
-        detail: '集合の48時間前より早く退出すると、返金されます。',
+        detail: '集合の48時間前より早い退出が対象です。',
       },
     },
   },
@@ -32,16 +32,16 @@ export const payments = {
     title: 'お支払い履歴',
     empty: {
       title: 'お支払いはまだありません',
-      message: 'グループに参加すると、参加費がここに表示されます。',
+      message: '参加したグループの参加費が表示されます。',
     },
     standings: {
       authorized: {
         label: '仮押さえ中',
-        meaning: 'グループが成立するまで請求されません。',
+        meaning: '成立するまで請求されません。',
       },
       captured: {
         label: 'お支払い済み',
-        meaning: '{{date}}にお支払いが確定しました。',
+        meaning: '{{date}}に決済しました。',
       },
       released: {
         label: '仮押さえ解除',
@@ -53,6 +53,10 @@ export const payments = {
           '{{date}}に返金しました。明細への反映時期はカード会社により異なります。',
       },
       failed: { label: '決済エラー', meaning: '請求はありません。' },
+      refundFailed: {
+        label: '返金を確認中',
+        meaning: 'カードへの返金が完了しませんでした。運営が確認しています。',
+      },
       capture: {
         label: '決済手続き中',
         meaning: 'グループが成立したため、決済を進めています。',

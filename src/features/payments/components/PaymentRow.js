@@ -6,11 +6,14 @@ import { SPACING } from '../../../constants/theme';
 import { makeStyles } from '../../../hooks/useTheme';
 import { useWording } from '../../../hooks/useWording';
 
-// By the move in flight if there is one, and otherwise by state.
+const standingOf = ({ refundFailed, inFlight, state }) =>
+  refundFailed ? 'refundFailed' : (inFlight ?? state);
+
 const TAGS = {
   capture: { tone: 'warning', icon: 'sync' },
   release: { tone: 'warning', icon: 'sync' },
   refund: { tone: 'warning', icon: 'sync' },
+  refundFailed: { tone: 'accent', icon: 'alert-circle' },
   authorized: { tone: 'warning', icon: 'time' },
   captured: { tone: 'success', icon: 'checkmark-circle' },
   released: { tone: 'neutral', icon: 'remove-circle' },
@@ -25,7 +28,7 @@ export const PaymentRow = ({ payment, onPress }) => {
   const { language, dateText, yenText } = useWording();
   const styles = useStyles();
   const { event, state } = payment;
-  const standing = payment.inFlight ?? state;
+  const standing = standingOf(payment);
   const costNothing = COST_NOTHING.includes(state);
   const reason = paymentReasonText(payment.reason, language);
 

@@ -9,7 +9,7 @@ export const CardScreen = ({ navigation }) => {
 
   const returnToTask = () => {
     showToast(t('card.saved'));
-    if (navigation.isFocused()) {
+    if (navigation.isFocused() && navigation.canGoBack()) {
       navigation.goBack();
     }
   };
