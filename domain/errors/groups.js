@@ -29,6 +29,11 @@ export const GROUP_ERRORS = {
     en: 'This event has been cancelled.',
     ja: 'このイベントは中止になりました。',
   },
+  event_changed: {
+    status: 409,
+    en: "The event's time or venue has just changed, and you haven't been charged. Check the new details and try again.",
+    ja: 'イベントの日時または会場が変更されました。請求はありません。新しい内容を確認して、もう一度お試しください。',
+  },
   group_full: {
     status: 409,
     en: 'This group is full.',

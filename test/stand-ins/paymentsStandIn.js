@@ -1,4 +1,4 @@
-import { createHmac } from 'node:crypto';
+import { createHmac, hash } from 'node:crypto';
 import { Refusal } from '@genchi/domain/errors';
 import pg from 'pg';
 import { withCallFaults } from './callFaults.js';
@@ -39,7 +39,8 @@ export const openPaymentsStandIn = async ({ databaseUrl, clock }) => {
   await pool.query(`
     SELECT pg_advisory_xact_lock(hashtext('payments stand-in'));
     CREATE SCHEMA IF NOT EXISTS stand_in; ${SETUPS_TABLE}; ${INTENTS_TABLE}`);
-  const rows = async (text, values) => (await pool.query(text, values)).rows;
+  const rows = async (text, values) =>
+    (await pool.query({ name: hash('sha1', text), text, values })).rows;
 
   const { enterCard, findNumber, ...cards } = createStandInCards(rows);
   const intents = createStandInIntents({ rows, clock, findNumber });

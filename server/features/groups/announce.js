@@ -1,6 +1,6 @@
 import { emitTo, userRoom } from '../../platform/live.js';
 
-const TOPICS = ['group', 'myGroups', 'event', 'meetup'];
+const TOPICS = ['group', 'myGroups', 'event', 'meetup', 'payments'];
 
 export const WATCH_ROOM_PREFIX = 'group:';
 

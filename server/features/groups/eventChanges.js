@@ -1,24 +1,16 @@
-import { isLive } from '@genchi/domain/groups';
 import { movedTimes } from '@genchi/domain/groupTimes';
 import { japanDay } from '@genchi/domain/time';
 import { postSystemMessage } from '../chat/systemMessages.js';
 import { settleLater } from '../payments/settle.js';
 import { announceToSeats } from './announce.js';
 import { cancelGroup } from './closing.js';
-import { lockGroupsOf } from './locks.js';
+import { lockLiveGroups } from './locks.js';
 import { notifySeats } from './notices.js';
 import { removeFromGroup } from './removal.js';
+import { closeReservations } from './reservations.js';
 import { readSeats } from './seats.js';
 
 // The caller has locked and updated the event, in the transaction that it hands in.
-
-const lockLiveGroups = async (tx, event) => {
-  const { ids } = await tx.db.one(
-    'SELECT ARRAY(SELECT id FROM groups WHERE event_id = $1) AS ids',
-    [event.id],
-  );
-  return (await lockGroupsOf(tx, event, ids)).filter(isLive);
-};
 
 export const cancelEventGroups = async (tx, event) => {
   const paymentIds = [];
@@ -67,7 +59,17 @@ const removeBarredMembers = async (tx, eventId) => {
   for (const { groupId, userId, status } of barred) {
     paymentIds.push(...(await removeFromGroup(tx, groupId, userId, status)));
   }
-  await settleLater(tx, paymentIds);
+  return paymentIds;
+};
+
+// Whoever is still with their bank agreed to a time, place and refund date that no longer hold.
+const refuseUnfinishedJoins = async (tx, eventId) => {
+  const pending = await tx.db.all(
+    "SELECT id FROM reservations WHERE event_id = $1 AND state = 'pending' AND purpose <> 'pay'",
+    [eventId],
+  );
+  const ids = pending.map(reservation => reservation.id);
+  return closeReservations(tx, ids, 'event_changed');
 };
 
 /** Does nothing unless the event's times or place changed. */
@@ -84,7 +86,10 @@ export const moveEventGroups = async (tx, change) => {
     for (const group of await lockLiveGroups(tx, change.after)) {
       await moveGroup(tx, group, change, plansChanged);
     }
-    await removeBarredMembers(tx, change.after.id);
+    await settleLater(tx, [
+      ...(await refuseUnfinishedJoins(tx, change.after.id)),
+      ...(await removeBarredMembers(tx, change.after.id)),
+    ]);
   }
 };
 

@@ -2,9 +2,10 @@ import { Refusal } from '@genchi/domain/errors';
 import { inTransaction } from '../../platform/database.js';
 import { placeHold } from '../payments/holds.js';
 import { readPayment } from '../payments/ledger.js';
-import { settleNow } from '../payments/settle.js';
-import { judge } from './eligibility.js';
-import { lockEvent, lockGroupsOf, lockMember } from './locks.js';
+import { isProviderSlow } from '../payments/pace.js';
+import { settleLater, settleNow } from '../payments/settle.js';
+import { findObstacle } from './eligibility.js';
+import { lockAll } from './locks.js';
 import {
   closeReservations,
   hasExpired,
@@ -12,18 +13,12 @@ import {
   reserve,
 } from './reservations.js';
 import { fulfil } from './seating.js';
+import { lockSituation } from './situation.js';
 
 // Starting, joining and paying again take the same three steps: reserve, hold the fee, conclude.
 // No lock is held while the provider works.
 
-const lockAround = async (tx, { userId, eventId, groupId }) => {
-  const member = await lockMember(tx, userId);
-  const event = await lockEvent(tx, { eventId });
-  const [group] = await lockGroupsOf(tx, event, [groupId]);
-  return { member, event, group };
-};
-
-const refusalFor = async (tx, reservation, { group, ...locked }) => {
+const refusalFor = (tx, reservation, { group, ...situation }) => {
   if (reservation.paymentState === 'failed') {
     return 'card_declined';
   }
@@ -34,24 +29,23 @@ const refusalFor = async (tx, reservation, { group, ...locked }) => {
     return 'reservation_expired';
   }
   // This member's place is already kept, so others' reservations are no obstacle.
-  const { problem } = await judge(tx, reservation.purpose, {
-    ...locked,
-    draft: reservation.draft,
-    group: group && { ...group, reservedCount: 0 },
-  });
-  return problem;
+  return findObstacle(
+    reservation.purpose,
+    { ...situation, group: group && { ...group, reservedCount: 0 } },
+    tx.clock.now(),
+  );
 };
 
 const conclude = async (tx, reserved) => {
-  const locked = await lockAround(tx, reserved);
-  const reservation = await readReservation(tx, reserved.id);
-  const paymentIds = [reservation.paymentId];
-  if (reservation.state !== 'pending') {
-    return { ...reservation, paymentIds };
+  const situation = await lockSituation(tx, reserved);
+  const [pending] = situation.reservations;
+  const paymentIds = [reserved.paymentId];
+  if (pending?.id !== reserved.id) {
+    return { ...(await readReservation(tx, reserved.id)), paymentIds };
   }
-  const refusal = await refusalFor(tx, reservation, locked);
-  await closeReservations(tx, [reservation.id], refusal);
-  return refusal ? { refusal, paymentIds } : fulfil(tx, reservation, locked);
+  const refusal = refusalFor(tx, pending, situation);
+  await closeReservations(tx, [pending.id], refusal);
+  return refusal ? { refusal, paymentIds } : fulfil(tx, pending, situation);
 };
 
 const holdFee = async (services, { paymentId, newPayment }) => {
@@ -85,16 +79,35 @@ const carryOn = async (services, reservation) => {
   const outcome = await inTransaction(services, tx =>
     conclude(tx, reservation),
   );
-  await settleNow(services, outcome.paymentIds);
+  const settling = settleNow(services, outcome.paymentIds);
+  // A new seat needs only its hold, so nobody waits for a slow provider twice to get one.
+  const isNewSeat = !outcome.refusal && reservation.purpose !== 'pay';
+  if (!isNewSeat || !isProviderSlow()) {
+    await settling;
+  }
   return resultOf(outcome);
+};
+
+/** Gives the ids of the payments to settle. */
+export const dropReservation = async (tx, reservation) => {
+  await lockAll(tx, reservation);
+  return closeReservations(tx, [reservation.id], 'reservation_expired');
 };
 
 /**
  * Takes `{ purpose, userId, key }` with `groupId`, or with `eventId` and `input` to start a group.
  * Gives `{ groupId }`, or `{ challenge }` when the bank asks for 3-D Secure.
  */
-export const requestSeat = async (services, request) =>
-  carryOn(services, await inTransaction(services, tx => reserve(tx, request)));
+export const requestSeat = async (services, request) => {
+  const reservation = await inTransaction(services, tx => reserve(tx, request));
+  if (!reservation.abandoned) {
+    return carryOn(services, reservation);
+  }
+  await inTransaction(services, async tx =>
+    settleLater(tx, await dropReservation(tx, reservation.abandoned)),
+  );
+  return requestSeat(services, request);
+};
 
 const readOwnReservation = async (services, userId, reservationId) => {
   const reservation = await readReservation(services, reservationId);
@@ -107,12 +120,6 @@ const readOwnReservation = async (services, userId, reservationId) => {
 /** Goes on after a 3-D Secure challenge. */
 export const completeReservation = async (services, userId, reservationId) =>
   carryOn(services, await readOwnReservation(services, userId, reservationId));
-
-/** Gives the ids of the payments to settle. */
-export const dropReservation = async (tx, reservation) => {
-  await lockAround(tx, reservation);
-  return closeReservations(tx, [reservation.id], 'reservation_expired');
-};
 
 export const giveUpReservation = async (services, userId, reservationId) => {
   const reservation = await readOwnReservation(services, userId, reservationId);

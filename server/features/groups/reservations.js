@@ -5,20 +5,14 @@ import { startGroupInput, startProblem } from '@genchi/domain/groups';
 import { GROUP_TIMES } from '@genchi/domain/groupTimes';
 import { DAY } from '@genchi/domain/time';
 import { openPayment, returnPayments } from '../payments/ledger.js';
-import { settleLater } from '../payments/settle.js';
 import { refuseListedWords } from '../safety/refusedWords.js';
-import { judge } from './eligibility.js';
-import { lockEvent, lockGroupsOf, lockMember } from './locks.js';
+import { findObstacle } from './eligibility.js';
+import { lockSituation } from './situation.js';
 
 const RETRY_KEY_RETENTION = 7 * DAY;
 
-const RESERVATIONS = `
-  SELECT reservations.*, payments.state AS payment_state, card_id,
-    provider_intent_id IS NOT NULL AND payments.state IS DISTINCT FROM 'authorized' AS is_stalled
-  FROM reservations JOIN payments ON payments.id = payment_id`;
-
 export const readReservation = ({ db }, reservationId) =>
-  db.one(`${RESERVATIONS} WHERE reservations.id = $1`, [reservationId]);
+  db.one('SELECT * FROM reservations WHERE id = $1', [reservationId]);
 
 export const hasExpired = ({ clock }, reservation) =>
   reservation.expiresAt <= clock.now();
@@ -27,8 +21,8 @@ export const hasExpired = ({ clock }, reservation) =>
 export const closeReservations = async (tx, reservationIds, refusal) => {
   const closed = await tx.db.all(
     `WITH closed AS (
-       UPDATE reservations SET state = $2, refusal = $3 WHERE id = ANY ($1) AND state = 'pending'
-       RETURNING purpose, group_id, payment_id),
+       UPDATE reservations SET state = $2, refusal = $3, draft = NULL
+       WHERE id = ANY ($1) AND state = 'pending' RETURNING purpose, group_id, payment_id),
      freed AS (
        UPDATE groups SET reserved_count = reserved_count - places
        FROM (SELECT group_id, count(*) AS places FROM closed WHERE purpose = 'join' GROUP BY 1) held
@@ -83,16 +77,12 @@ const rememberKey = ({ db }, reservation, key) =>
 /**
  * Keeps a place while the member's hold is placed. A repeated request gets the first one's
  * reservation, whether it is known by its key or only by asking for the same thing.
+ * Gives `{ abandoned }` if one that the member walked away from is in the way.
  */
 export const reserve = async (tx, request) => {
-  const { purpose, userId, groupId, key } = request;
-  const member = await lockMember(tx, userId);
-  const event = await lockEvent(tx, request);
-  const earlier = await tx.db.all(
-    `${RESERVATIONS} WHERE reservations.user_id = $1 AND reservations.event_id = $2
-       AND (reservations.state = 'pending' OR $3 = ANY (request_keys))`,
-    [userId, event.id, key],
-  );
+  const { purpose, groupId, key } = request;
+  const situation = await lockSituation(tx, request);
+  const { member, event, reservations: earlier } = situation;
   const asksTheSame = other =>
     other.purpose === purpose && (!groupId || other.groupId === groupId);
   const repeated = earlier.find(
@@ -119,21 +109,15 @@ export const reserve = async (tx, request) => {
     if (!isOutdated && !pending.isStalled) {
       throw new Refusal('join_in_progress');
     }
-    // The member walked away from that one, so it gives way.
-    await lockGroupsOf(tx, event, [groupId, pending.groupId]);
-    await settleLater(
-      tx,
-      await closeReservations(tx, [pending.id], 'reservation_expired'),
-    );
+    return { abandoned: pending };
   }
 
-  const [group] = await lockGroupsOf(tx, event, [groupId]);
-  const verdict = await judge(tx, purpose, { member, event, group, draft });
-  if (purpose === 'join' && verdict.isSeated) {
+  if (purpose === 'join' && situation.seatGroupId === groupId) {
     return { state: 'fulfilled', groupId };
   }
-  if (verdict.problem) {
-    throw new Refusal(verdict.problem);
+  const obstacle = findObstacle(purpose, situation, tx.clock.now());
+  if (obstacle) {
+    throw new Refusal(obstacle);
   }
   return addReservation(tx, { ...request, eventId: event.id, draft });
 };

@@ -4,16 +4,10 @@ import { announceNewGroup } from '../discovery/watches.js';
 import { assignPayment, chargePayments } from '../payments/ledger.js';
 import { announceToSeats } from './announce.js';
 import { notifySeats } from './notices.js';
-import { readSeats, recount } from './seats.js';
+import { addSeat, readSeats, recount } from './seats.js';
 
 const seatMember = async (tx, { userId, paymentId }, { group }) => {
-  const membership = await tx.db.one(
-    `INSERT INTO memberships (group_id, event_id, user_id, payment_id, joined_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING id`,
-    [group.id, group.eventId, userId, paymentId, tx.clock.now()],
-  );
-  await assignPayment(tx, paymentId, membership.id);
-  const seats = await readSeats(tx, group.id);
+  const seats = await addSeat(tx, group, { userId, paymentId });
   const status = await recount(tx, group, seats);
   await postSystemMessage(tx, group.id, 'member_joined', { userId });
   announceToSeats(tx, group.id, seats);
@@ -46,7 +40,7 @@ const createGroup = async (tx, reservation, { event }) => {
        INSERT INTO groups (event_id, starter_id, part, meet_at, meet_spot, note, capacity,
          deadline_at, joins_close_at, created_at)
        VALUES ($2, $3, $4, $5, $6, $7, $8, $9, $10, $11) RETURNING *),
-     linked AS (UPDATE reservations SET group_id = (SELECT id FROM created), draft = NULL WHERE id = $1)
+     linked AS (UPDATE reservations SET group_id = (SELECT id FROM created) WHERE id = $1)
      SELECT * FROM created`,
     [
       reservation.id,
@@ -78,5 +72,5 @@ const payForSeat = async (tx, { userId, paymentId }, { group }) => {
 const FULFILMENTS = { start: createGroup, join: seatMember, pay: payForSeat };
 
 /** Does what a reservation was for, now that its fee is held. Gives the group's id and the payments to settle. */
-export const fulfil = (tx, reservation, locked) =>
-  FULFILMENTS[reservation.purpose](tx, reservation, locked);
+export const fulfil = (tx, reservation, situation) =>
+  FULFILMENTS[reservation.purpose](tx, reservation, situation);

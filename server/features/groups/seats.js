@@ -9,6 +9,18 @@ export const readSeats = ({ db }, groupId) =>
     [groupId],
   );
 
+/** Seats a member in a locked group, with the payment for it, and gives every seat's member and payment in order. */
+export const addSeat = ({ db, clock }, group, { userId, paymentId }) =>
+  db.all(
+    `WITH added AS (
+       INSERT INTO memberships (group_id, event_id, user_id, payment_id, joined_at)
+       VALUES ($1, $2, $3, $4, $5) RETURNING *),
+     assigned AS (UPDATE payments SET membership_id = (SELECT id FROM added), group_id = $1 WHERE id = $4)
+     SELECT user_id, payment_id FROM (TABLE memberships UNION ALL TABLE added) seats
+     WHERE group_id = $1 AND state = 'joined' ORDER BY join_order`,
+    [group.id, group.eventId, userId, paymentId, clock.now()],
+  );
+
 /** Brings a locked, live group's count, status and starter in line with its seats, and gives the status. */
 export const recount = async ({ db, clock }, group, seats) => {
   const status = statusFor({ ...group, memberCount: seats.length });

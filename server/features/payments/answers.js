@@ -1,7 +1,7 @@
 import { inTransaction } from '../../platform/database.js';
 import { announceChange } from '../../platform/live.js';
 import { agreesWith, withIntent } from './intents.js';
-import { lockPayment } from './ledger.js';
+import { PAYMENT_COLUMNS, readPayment } from './ledger.js';
 import { notifyPayer } from './notices.js';
 
 /** The payment's intent as the provider has it, or null if its request never got there. */
@@ -17,12 +17,13 @@ export const lookUpIntent = async ({ payments }, payment) => {
   return intent;
 };
 
+/** Gives undefined if the payment was written to after it was read. */
 const save = ({ db }, payment) =>
   db.one(
     `UPDATE payments SET version = version + 1, provider_intent_id = $2, state = $3, refund = $4,
        disputed = $5, never_arrived = $6, refunds_sent = $7, reason = $8, check_at = $9,
        attention = $10, attention_at = $11, updated_at = $12
-     WHERE id = $1 RETURNING *`,
+     WHERE id = $1 AND xmin = $13 RETURNING ${PAYMENT_COLUMNS}`,
     [
       payment.id,
       payment.providerIntentId,
@@ -36,46 +37,57 @@ const save = ({ db }, payment) =>
       payment.attention,
       payment.attentionAt,
       payment.updatedAt,
+      payment.revision,
     ],
   );
 
-const tellPayer = async (tx, before, after) => {
+const noticeFor = (before, after) => {
   const became = (field, value) =>
-    after[field] === value && before[field] !== value;
-  if (after.state !== before.state || after.refund !== before.refund) {
-    announceChange(tx, [after.userId], ['payments', 'group']);
-  }
-  if (became('reason', 'hold_lapsed') && after.goal === 'hold') {
-    await notifyPayer(tx, before, 'hold_lapsed');
-  }
-  if (became('attention', 'refund_failed')) {
-    await notifyPayer(tx, before, 'refund_failed');
-  }
+    after[field] === value && before[field] !== value && value;
+  return (
+    (after.goal === 'hold' && became('reason', 'hold_lapsed')) ||
+    became('attention', 'refund_failed')
+  );
+};
+
+const saveAndTell = (services, before, after) => {
+  const notice = after.eventId && noticeFor(before, after);
+  // A hold that has no seat yet is announced when its join ends.
+  const isNews =
+    (after.membershipId || after.goal !== 'hold') &&
+    (after.state !== before.state || after.refund !== before.refund);
+  const write = async tx => {
+    const saved = await save(tx, after);
+    if (saved && isNews) {
+      announceChange(tx, [saved.userId], ['payments', 'group']);
+    }
+    if (saved && notice) {
+      await notifyPayer(tx, saved, notice);
+    }
+    return saved;
+  };
+  return notice ? inTransaction(services, write) : write(services);
 };
 
 /**
  * Records what the provider answered about a payment, given as it was read before asking,
  * and returns the payment as it now stands.
  */
-export const recordAnswer = async (services, asked, intent) => {
-  const { payment, isInDoubt } = await inTransaction(services, async tx => {
-    const locked = await lockPayment(tx, asked.id);
-    const before = {
-      ...locked,
-      refundsSent: Math.max(locked.refundsSent, asked.refundsSent),
-    };
-    const isOvertaken = before.version !== asked.version;
-    if (isOvertaken && !(intent && agreesWith(before, intent))) {
-      return { payment: before, isInDoubt: true };
-    }
-    const after = await save(tx, withIntent(before, intent, tx.clock.now()));
-    if (after.eventId) {
-      await tellPayer(tx, before, after);
-    }
-    return { payment: after };
-  });
-  // Two answers crossed, and only the provider knows which is the newer.
-  return isInDoubt ? checkPayment(services, payment) : payment;
+export const recordAnswer = async (services, asked, intent, latest = asked) => {
+  const before = {
+    ...latest,
+    refundsSent: Math.max(latest.refundsSent, asked.refundsSent),
+  };
+  const isOvertaken = before.version !== asked.version;
+  if (isOvertaken && !(intent && agreesWith(before, intent))) {
+    // Two answers crossed, and only the provider knows which is the newer.
+    return checkPayment(services, before);
+  }
+  const after = withIntent(before, intent, services.clock.now());
+  return (
+    (await saveAndTell(services, before, after)) ??
+    recordAnswer(services, asked, intent, await readPayment(services, asked.id))
+  );
 };
 
 export const checkPayment = async (services, payment) =>

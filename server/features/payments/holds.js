@@ -1,4 +1,5 @@
 import { lookUpIntent, recordAnswer } from './answers.js';
+import { timeAnswer } from './pace.js';
 
 const authorize = async (services, payment) => {
   const { id, customerId, cardId, amountYen, goal } = payment;
@@ -27,7 +28,8 @@ const authorize = async (services, payment) => {
  */
 export const placeHold = async (services, payment, { isFirstTry } = {}) => {
   const earlier = isFirstTry ? null : await lookUpIntent(services, payment);
-  const intent = earlier ?? (await authorize(services, payment));
+  const intent =
+    earlier ?? (await timeAnswer(() => authorize(services, payment)));
   return {
     ...(await recordAnswer(services, payment, intent)),
     actionToken: intent.actionToken,

@@ -3,9 +3,11 @@ import { announceChange } from '../../platform/live.js';
 
 // The rules say here what should become of a fee. settle.js then has the provider do it.
 
-const PAYMENT = `
-  SELECT payments.*, (SELECT title FROM events WHERE events.id = event_id) AS event_title
-  FROM payments WHERE id = $1`;
+/** `revision` changes with every write to the row. */
+export const PAYMENT_COLUMNS = `payments.*, payments.xmin AS revision,
+  (SELECT title FROM events WHERE events.id = event_id) AS event_title`;
+
+const PAYMENT = `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE id = $1`;
 
 export const readPayment = ({ db }, paymentId) => db.one(PAYMENT, [paymentId]);
 
@@ -21,7 +23,7 @@ export const openPayment = (
     `INSERT INTO payments (user_id, customer_id, card_id, event_id, group_id, membership_id,
        goal, amount_yen, created_at, updated_at)
      SELECT id, payment_customer_id, card_id, $2, $3, $4, $5, $6, $7, $7 FROM users WHERE id = $1
-     RETURNING *`,
+     RETURNING ${PAYMENT_COLUMNS}`,
     [
       userId,
       eventId,

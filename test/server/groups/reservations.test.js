@@ -124,17 +124,24 @@ describe('3-D Secure', () => {
     });
   });
 
-  test('makes no group for the old day of an event that moved meanwhile', async () => {
-    const { event, member, challenge } = await starting();
-    const operator = await signUpOperator(server);
-    await operator.must.patch(`/operator/events/${event.id}`, {
-      startsAt: shifted(event.startsAt, DAY),
-      endsAt: shifted(event.endsAt, DAY),
-    });
+  test.each([
+    ['start', starting],
+    ['join', challenged],
+  ])(
+    'ends a %s whose event moved to another day meanwhile',
+    async (_name, begin) => {
+      const { event, member, challenge } = await begin();
+      const operator = await signUpOperator(server);
+      await operator.must.patch(`/operator/events/${event.id}`, {
+        startsAt: shifted(event.startsAt, -3 * DAY),
+        endsAt: shifted(event.endsAt, -3 * DAY),
+      });
 
-    expect((await answer(member, challenge)).code).toBe('meet_time_before');
-    expect(await intentStates(server, member)).toEqual(['released']);
-  });
+      expect((await answer(member, challenge)).code).toBe('event_changed');
+      await server.drainJobs();
+      expect(await intentStates(server, member)).toEqual(['released']);
+    },
+  );
 });
 
 describe('a hold that comes back after', () => {
