@@ -23,3 +23,11 @@ CREATE TABLE listing_keys (
   event_id uuid NOT NULL REFERENCES events,
   PRIMARY KEY (key, event_id)
 );
+
+-- The event that each Idempotency-Key produced, so that a retried request lists nothing twice.
+CREATE TABLE listing_retries (
+  operator_id uuid NOT NULL REFERENCES users,
+  client_key text NOT NULL,
+  event_id uuid NOT NULL REFERENCES events,
+  PRIMARY KEY (operator_id, client_key)
+);
