@@ -93,7 +93,8 @@ const readViews = async ({ db, clock }, query, values) => {
   return rows.map(row => present(row, now));
 };
 
-const ONE_GROUP = `${GROUPS_WITH_EVENTS} WHERE groups.id = $2 AND ${IS_VISIBLE}`;
+const ANY_GROUP = `${GROUPS_WITH_EVENTS} WHERE groups.id = $2`;
+const ONE_GROUP = `${ANY_GROUP} AND ${IS_VISIBLE}`;
 
 /** A group as one member sees it, or undefined if there is none or a block hides it. */
 export const findGroup = async (services, viewerId, groupId) => {
@@ -106,6 +107,12 @@ export const readGroup = async (services, viewerId, groupId) => {
   if (!group) {
     throw new Refusal('not_found');
   }
+  return group;
+};
+
+/** For the reply to leaving, even if a block hides the group from then on. */
+export const readGroupJustLeft = async (services, viewerId, groupId) => {
+  const [group] = await readViews(services, ANY_GROUP, [viewerId, groupId]);
   return group;
 };
 
