@@ -7,13 +7,13 @@ import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
 const paymentsWith = (...columns) => `
   SELECT payments.id, user_id, event_id, group_id, amount_yen, state, reason, next_step, refund,
-    payments.created_at, updated_at, ${[EVENT_SUMMARY_COLUMNS, ...columns]}
+    provider_intent_id, payments.created_at, updated_at, ${[EVENT_SUMMARY_COLUMNS, ...columns]}
   FROM payments LEFT JOIN events ON events.id = event_id`;
 
 const FOR_MEMBER = paymentsWith();
 
 const FOR_OPERATOR = paymentsWith(
-  'provider_intent_id, disputed, attention, attention_at',
+  'disputed, attention, attention_at',
   '(SELECT to_json(people) FROM people WHERE people.id = user_id) AS member',
 );
 
@@ -27,14 +27,25 @@ const inFlight = ({ nextStep, refund }) => {
 export const isRefundable = payment =>
   payment.state === 'captured' && !payment.disputed && !inFlight(payment);
 
-const present = row =>
-  Object.assign(row, {
-    event: row.eventId && eventSummaryOf(row),
-    inFlight: inFlight(row),
-    refundFailed: row.refund === 'failed' && !row.nextStep,
-    isRefundable: isRefundable(row),
-    attention: row.attentionAt && row.attention,
-  });
+const present = row => ({
+  id: row.id,
+  userId: row.userId,
+  member: row.member,
+  groupId: row.groupId,
+  event: row.eventId && eventSummaryOf(row),
+  amountYen: row.amountYen,
+  providerIntentId: row.providerIntentId,
+  state: row.state,
+  reason: row.reason,
+  inFlight: inFlight(row),
+  refundFailed: row.refund === 'failed' && !row.nextStep,
+  disputed: row.disputed,
+  isRefundable: isRefundable(row),
+  attention: row.attentionAt && row.attention,
+  attentionAt: row.attentionAt,
+  createdAt: row.createdAt,
+  updatedAt: row.updatedAt,
+});
 
 export const readPaymentView = async ({ db }, paymentId) =>
   present(await db.one(`${FOR_OPERATOR} WHERE payments.id = $1`, [paymentId]));

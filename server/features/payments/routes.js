@@ -32,6 +32,7 @@ const payment = shape({
   groupId: nullable(id),
   event: nullable(eventSummary),
   amountYen: integer,
+  providerIntentId: nullable(text),
   state: nullable(choice(PAYMENT_STATES)),
   reason: nullable(choice(PAYMENT_REASONS)),
   inFlight: nullable(choice(PAYMENT_MOVES)),
@@ -43,7 +44,6 @@ const payment = shape({
 const operatorPayment = shape({
   ...payment.properties,
   member: nullable(person),
-  providerIntentId: nullable(text),
   disputed: boolean,
   isRefundable: boolean,
   attention: nullable(choice(ATTENTION_KINDS)),
