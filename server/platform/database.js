@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { createLookUps } from './lookUps.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 12_000;
@@ -8,6 +9,8 @@ const SILENCE_TIMEOUT_MS = 30_000;
 // A calendar date has no time zone; pg would otherwise give it the process's.
 pg.types.setTypeParser(pg.types.builtins.DATE, day => day);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// Several times quicker than pg's own parser, which also reads years before Christ.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text));
 
 export const createPool = (databaseUrl, { size, log }) => {
   const pool = new pg.Pool({
@@ -30,12 +33,25 @@ export const createPool = (databaseUrl, { size, log }) => {
 const camelCase = name =>
   name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
+const rowMaker = fields => {
+  const keys = fields.map(field => camelCase(field.name));
+  // An object that gains many keys one by one becomes a slow dictionary.
+  const blank = Object.fromEntries(keys.map(key => [key, null]));
+  return cells => {
+    const row = { ...blank };
+    keys.forEach((key, column) => {
+      row[key] = cells[column];
+    });
+    return row;
+  };
+};
+
 // Each distinct SQL text is prepared once per connection, so values never go into the text.
 const statements = new Map();
 
 const statementFor = text => {
   if (!statements.has(text)) {
-    statements.set(text, { name: `genchi_${statements.size}`, keys: null });
+    statements.set(text, { name: `genchi_${statements.size}`, toRow: null });
   }
   return statements.get(text);
 };
@@ -49,14 +65,8 @@ const queriesOn = connection => {
       values,
       rowMode: 'array',
     });
-    statement.keys ??= fields.map(field => camelCase(field.name));
-    return rows.map(cells => {
-      const row = {};
-      statement.keys.forEach((key, column) => {
-        row[key] = cells[column];
-      });
-      return row;
-    });
+    statement.toRow ??= rowMaker(fields);
+    return rows.map(statement.toRow);
   };
   return {
     /** Every row, with camelCase keys. */
@@ -70,11 +80,18 @@ const queriesOn = connection => {
   };
 };
 
-export const createDatabase = pool => ({
-  ...queriesOn(pool),
-  afterCommit: effect => effect(),
-  pool,
-});
+export const createDatabase = pool => {
+  const queries = queriesOn(pool);
+  const { lookUp, countUnanswered } = createLookUps(queries);
+  return {
+    ...queries,
+    lookUp,
+    /** How many callers are waiting for a connection or for a shared look-up. */
+    countWaiting: () => pool.waitingCount + countUnanswered(),
+    afterCommit: effect => effect(),
+    pool,
+  };
+};
 
 /**
  * Runs `work` with services whose `db` is one transaction, joining the caller's if there is one.
