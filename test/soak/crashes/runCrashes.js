@@ -19,10 +19,13 @@ import { prepareStories } from './stories.js';
 
 const PROVIDER_LATENCY_MS = 150;
 
+const purge = site => addJobs(site, 'purge', [{}]);
+
 // Members' requests alone would not bring these calls about.
 const PROMPTS = {
   findIntent: ({ provider }) => provider.failNext('authorize', 'after'),
-  detachCard: site => addJobs(site, 'purge', [{}]),
+  detachCard: purge,
+  deleteCustomer: purge,
   listIntents: site => addJobs(site, 'reconcile_recent', [{}]),
 };
 const PROMPT_EVERY_MS = 1000;
