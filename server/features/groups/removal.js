@@ -86,3 +86,11 @@ export const clearGroupNote = async (tx, groupId) => {
   await tx.db.run("UPDATE groups SET note = '' WHERE id = $1", [groupId]);
   announceToSeats(tx, groupId, await readSeats(tx, groupId));
 };
+
+/** For account deletion: the notes of groups that have met or closed, where the member keeps their seat. */
+export const eraseGroupNotes = ({ db }, userId) =>
+  db.run(
+    `UPDATE groups SET note = '' WHERE starter_id = $1 AND note <> ''
+       AND id IN (SELECT group_id FROM memberships WHERE user_id = $1)`,
+    [userId],
+  );

@@ -21,17 +21,22 @@ export const addSeat = ({ db, clock }, group, { userId, paymentId }) =>
     [group.id, group.eventId, userId, paymentId, clock.now()],
   );
 
-/** Brings a locked, live group's count, status and starter in line with its seats, and gives the status. */
+/**
+ * Brings a locked, live group's count, status and starter in line with its seats, and gives the status.
+ * The note goes with its author, or it would read as the next starter's.
+ */
 export const recount = async ({ db, clock }, group, seats) => {
   const status = statusFor({ ...group, memberCount: seats.length });
   await db.run(
-    'UPDATE groups SET member_count = $2, status = $3, confirmed_at = $4, starter_id = $5 WHERE id = $1',
+    `UPDATE groups SET member_count = $2, status = $3, confirmed_at = $4,
+       starter_id = coalesce($5, starter_id), note = CASE WHEN starter_id = $5 THEN note ELSE '' END
+     WHERE id = $1`,
     [
       group.id,
       seats.length,
       status,
       status === 'open' ? null : (group.confirmedAt ?? clock.now()),
-      seats[0]?.userId ?? group.starterId,
+      seats[0]?.userId,
     ],
   );
   return status;

@@ -45,11 +45,15 @@ export const listSharedSeats = async (services, blockerId, blockedId) => {
   );
 };
 
+/** Someone who blocked first is left out like a deleted account, or blocking back would be a way to watch them. */
 export const listBlocks = async ({ db }, blockerId, cursor) => {
   const [blockedAt, id] = readCursor(cursor, ['instant', 'id']);
   const rows = await db.all(
     `SELECT people.*, created_at AS blocked_at FROM blocks JOIN people ON people.id = blocked_id
      WHERE blocker_id = $1 AND nickname IS NOT NULL
+       AND NOT EXISTS (
+         SELECT FROM blocks theirs
+         WHERE theirs.blocker_id = people.id AND theirs.blocked_id = $1 AND theirs.created_at < blocks.created_at)
        AND ($2::timestamptz IS NULL OR (created_at, blocked_id) < ($2, $3))
      ORDER BY created_at DESC, blocked_id DESC LIMIT ${PAGE_SIZE + 1}`,
     [blockerId, blockedAt, id],

@@ -3,7 +3,7 @@ import { closeEverySession } from '../auth/sessions.js';
 import { retireCustomer } from '../cards/customers.js';
 import { eraseChatIdentity } from '../chat/moderation.js';
 import { eraseDiscoveryData } from '../discovery/erasure.js';
-import { removeFromFutureGroups } from '../groups/removal.js';
+import { eraseGroupNotes, removeFromFutureGroups } from '../groups/removal.js';
 import { removeAvatar } from '../profile/avatars.js';
 import { lockAccounts } from './accountLocks.js';
 import { retainIdentity } from './identities.js';
@@ -28,6 +28,7 @@ export const deleteAccount = (services, userId) =>
       return;
     }
     await removeFromFutureGroups(tx, userId, 'deleted');
+    await eraseGroupNotes(tx, userId);
     await retireCustomer(tx, userId);
     await retainIdentity(tx, account);
     await eraseChatIdentity(tx, userId);

@@ -38,7 +38,6 @@ const copyChat = async (tx, report, group) => {
     ? await readExcerpt(tx, {
         groupId,
         messageId,
-
         until: group.reporterLeftAt,
       })
     : [];
@@ -57,9 +56,14 @@ const copyChat = async (tx, report, group) => {
 export const copyEvidence = async (tx, report, group) => {
   const { subject, messageId, targetUserId } = report;
   const messages = subject === 'note' ? [] : await copyChat(tx, report, group);
-  const isTheirMessage = ({ id, party }) =>
-    id === messageId && party === 'target';
-  if (subject === 'message' && !messages.some(isTheirMessage)) {
+  const isTheirs = {
+    profile: true,
+    note: group?.noteAuthorId === targetUserId,
+    message: messages.some(
+      ({ id, party }) => id === messageId && party === 'target',
+    ),
+  };
+  if (!isTheirs[subject]) {
     throw new Refusal('not_found');
   }
   return {
@@ -67,7 +71,7 @@ export const copyEvidence = async (tx, report, group) => {
     group: group && {
       eventTitle: group.eventTitle,
       meetAt: group.meetAt,
-      note: group.noteAuthorId === targetUserId ? group.note : '',
+      note: isTheirs.note ? group.note : '',
     },
     messages,
   };

@@ -1,4 +1,3 @@
-import { Refusal } from '@genchi/domain/errors';
 import { parseInput } from '@genchi/domain/fields';
 import { EVIDENCE_RETENTION, reportInput } from '@genchi/domain/safety';
 import { inTransaction } from '../../platform/database.js';
@@ -47,7 +46,7 @@ const store = async (tx, report, group) => {
 
 export const fileReport = async (services, request) => {
   const { alsoBlock, ...statement } = parseInput(reportInput, request);
-  const { reporterId, messageId } = request;
+  const { reporterId, targetUserId, messageId } = request;
   const subject = messageId ? 'message' : (request.subject ?? 'profile');
   const groupId = messageId
     ? await findGroupOf(services, messageId)
@@ -55,18 +54,12 @@ export const fileReport = async (services, request) => {
   const group = groupId
     ? await readReportedGroup(services, { ...request, groupId })
     : null;
-  if (subject !== 'profile' && !group) {
-    throw new Refusal('not_found');
-  }
-  // A note is its author's, even after they have left and someone else is the starter.
-  const targetUserId =
-    subject === 'note' ? group.noteAuthorId : request.targetUserId;
 
   const report = await inTransaction(services, async tx => {
     await lockPair(tx, reporterId, targetUserId);
     const stored = await store(
       tx,
-      { ...request, ...statement, subject, groupId, targetUserId },
+      { ...request, ...statement, subject, groupId },
       group,
     );
     await refreshCase(tx, targetUserId);

@@ -111,6 +111,17 @@ test('two people can block each other at once, and each lifts only their own blo
   expect((await ben.get(`/users/${aoi.id}`)).code).toBe('not_found');
 });
 
+test('blocking back shows no more of the blocker than of a deleted account', async () => {
+  const [blocker, deleted, blocked] = await signUpSeveral(server, 3);
+  await block(blocker, blocked);
+  await deleted.must.delete('/me');
+
+  expect(await block(blocked, blocker)).toEqual(await block(blocked, deleted));
+
+  expect(await readAll(blocked, '/blocks')).toEqual([]);
+  expect(idsOf(await readAll(blocker, '/blocks'))).toEqual([blocked.id]);
+});
+
 test('the blocked list pages, newest first', async () => {
   const [blocker, ...others] = await signUpSeveral(server, 23);
   for (const other of others) {

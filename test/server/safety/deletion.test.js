@@ -4,7 +4,12 @@ import { storedTexts } from '../../support/chat.js';
 import { eveningIn, listEvent } from '../../support/events.js';
 import { eventually } from '../../support/eventually.js';
 import { formGroup, startGroup } from '../../support/groups.js';
-import { signIn, signUp, signUpOperator } from '../../support/people.js';
+import {
+  addCard,
+  signIn,
+  signUp,
+  signUpOperator,
+} from '../../support/people.js';
 import {
   addPhoto,
   block,
@@ -119,6 +124,24 @@ test('nothing personal is left, while messages stay under no name', async () => 
   expect((await signUp(server, { email: member.email })).id).not.toBe(
     member.id,
   );
+});
+
+test('notes go too, from a group that has closed and from one that never began', async () => {
+  const note = 'Ask for Ottoline';
+  const {
+    event,
+    group,
+    members: [member],
+  } = await formGroup(server, { size: 2, note });
+  await member.must.post(`/groups/${group.id}/cancel`);
+  await addCard(server, member, TEST_CARDS.declinesAtJoin);
+  await expect(startGroup(member, event, { note })).rejects.toThrow(
+    'card_declined',
+  );
+
+  await member.must.delete('/me');
+
+  expect(await tablesHolding(note)).toEqual([]);
 });
 
 test('a suspension, its history, open reports and blocks follow the address to a new account', async () => {

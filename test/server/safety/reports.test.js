@@ -82,19 +82,22 @@ test('blocking a victim does not stop their report', async () => {
   ).toEqual(['target: cruel']);
 });
 
-test('a note is laid to its author, even once someone else is the starter', async () => {
+test('a note leaves with its author, and is never laid to the next starter', async () => {
   const {
     group,
-    members: [author, heir],
-  } = await formGroup(server, { size: 2, note: 'Spare ticket for sale' });
+    members: [author, heir, other],
+  } = await formGroup(server, { note: 'Spare ticket for sale' });
   const [stranger] = await signUpSeveral(server, 1);
+  const aboutNote = { groupId: group.id, subject: 'note', reason: 'other' };
+  await other.must.post(`/groups/${group.id}/leave`);
+  const filed = await report(stranger, author, aboutNote);
+
   await author.must.post(`/groups/${group.id}/leave`);
-  const filed = await report(stranger, heir, {
-    groupId: group.id,
-    subject: 'note',
-    reason: 'other',
-  });
-  expect(filed.targetUserId).toBe(author.id);
+
+  expect((await stranger.must.get(`/groups/${group.id}`)).note).toBe('');
+  expect(
+    (await stranger.post('/reports', reportBody(heir, aboutNote))).code,
+  ).toBe('not_found');
   expect((await evidenceOf(filed)).group.note).toBe('Spare ticket for sale');
 });
 
