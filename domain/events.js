@@ -6,8 +6,8 @@ import { HOUR } from './time.js';
 
 /** A festival gets one listing per day, which may run through the night. */
 export const MAX_EVENT_HOURS = 24;
-export const MAX_EVENT_ARTISTS = 100;
-export const MAX_EVENT_KEYWORDS = 30;
+const MAX_EVENT_ARTISTS = 100;
+const MAX_EVENT_KEYWORDS = 30;
 export const MAX_COPIES = 60;
 
 const EARLIEST_INSTANT = new Date('2000-01-01T00:00:00+09:00');

@@ -6,7 +6,7 @@ import { AREAS } from './prefectures.js';
 import { inJapan, japanDay } from './time.js';
 import { parseTypedDay } from './typedDates.js';
 
-export const MAX_ALIASES = 20;
+const MAX_ALIASES = 20;
 export const MAX_OPEN_REQUESTS = 10;
 export const REQUEST_DETAILS_LIMIT = { min: 0, max: 300, multiline: true };
 

@@ -51,9 +51,7 @@ export const openPaymentsStandIn = async ({ databaseUrl, clock }) => {
       publishableKey: 'pk_test_stand_in',
       callsPerSecond: 5000,
       ...faults.calls,
-      async *listIntents({ createdSince }) {
-        yield* await intents.controls.ledger(createdSince);
-      },
+      listIntents: intents.listIntents,
       readWebhook,
     },
     enterCard,

@@ -2,7 +2,7 @@ import { DAY, HOUR } from '@genchi/domain/time';
 import { newId } from './standInCards.js';
 import { TEST_CARDS } from './testCards.js';
 
-export const HOLD_LIFETIME = 7 * DAY;
+const HOLD_LIFETIME = 7 * DAY;
 /** How long the slow card's refund stays pending, and the failing card's looks successful. */
 export const REFUND_SETTLING_TIME = HOUR;
 
@@ -131,15 +131,23 @@ export const createStandInIntents = ({ rows, clock, findNumber }) => {
       : intent;
   };
 
-  const ledger = async (createdSince = new Date(0)) =>
-    (
-      await rows(
-        'SELECT * FROM stand_in.intents WHERE "createdAt" >= $1 ORDER BY "createdAt", id',
-        [createdSince],
-      )
-    ).map(present);
+  const ledger = async () =>
+    (await rows('SELECT * FROM stand_in.intents ORDER BY "createdAt", id')).map(
+      present,
+    );
+
+  async function* listIntents({ createdSince, afterId }) {
+    const found = await rows(
+      `SELECT * FROM stand_in.intents WHERE "createdAt" >= $1 AND ($2::text IS NULL
+         OR ("createdAt", id) < (SELECT "createdAt", id FROM stand_in.intents WHERE id = $2))
+       ORDER BY "createdAt" DESC, id DESC`,
+      [createdSince, afterId],
+    );
+    yield* found.map(present);
+  }
 
   return {
+    listIntents,
     calls: {
       authorize,
       findIntent: ({ key }) => findBy('key', key),

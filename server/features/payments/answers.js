@@ -8,7 +8,7 @@ import { notifyPayer } from './notices.js';
 export const lookUpIntent = async ({ payments }, payment) => {
   const { id, customerId, providerIntentId } = payment;
   if (!providerIntentId) {
-    return payments.findIntent({ customerId, key: id });
+    return customerId && payments.findIntent({ customerId, key: id });
   }
   const intent = await payments.readIntent(providerIntentId);
   if (!intent) {

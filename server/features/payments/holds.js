@@ -1,6 +1,8 @@
 import { lookUpIntent, recordAnswer } from './answers.js';
 import { timeAnswer } from './pace.js';
 
+const NO_CARD = { id: null, state: 'failed', refund: null, disputed: false };
+
 const authorize = async (services, payment) => {
   const { id, customerId, cardId, amountYen, goal } = payment;
   try {
@@ -27,6 +29,10 @@ const authorize = async (services, payment) => {
  * which has no state yet if the bank is still deciding or sent an `actionToken` for 3-D Secure.
  */
 export const placeHold = async (services, payment, { isFirstTry } = {}) => {
+  // The member deleted their account while the fee was still owed.
+  if (!payment.cardId) {
+    return recordAnswer(services, payment, NO_CARD);
+  }
   const earlier = isFirstTry ? null : await lookUpIntent(services, payment);
   const intent =
     earlier ?? (await timeAnswer(() => authorize(services, payment)));

@@ -1,5 +1,11 @@
 import { noticeKinds } from './notices.js';
-import { DISPUTABLE, RECENT, reconcile, syncIntent } from './reconcile.js';
+import {
+  DISPUTABLE,
+  RECENT,
+  reconcile,
+  reconcileBatch,
+  syncIntent,
+} from './reconcile.js';
 import { routes } from './routes.js';
 import { resumePayments, settlePayment } from './settle.js';
 
@@ -14,6 +20,7 @@ export const payments = {
   tasks: {
     settle_payment: settlePayment,
     sync_intent: syncIntent,
+    reconcile_batch: reconcileBatch,
     reconcile_recent: services => reconcile(services, RECENT),
     reconcile_disputable: services => reconcile(services, DISPUTABLE),
   },

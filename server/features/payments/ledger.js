@@ -44,9 +44,12 @@ export const assignPayment = ({ db }, paymentId, membershipId) =>
     [paymentId, membershipId],
   );
 
+/** A charge that came early, as after a restore from backup, stops being unexpected. */
 export const chargePayments = ({ db, clock }, paymentIds) =>
   db.run(
-    "UPDATE payments SET goal = 'charge', updated_at = $2 WHERE id = ANY ($1) AND goal = 'hold'",
+    `UPDATE payments SET goal = 'charge', updated_at = $2, attention = nullif(attention, 'unexpected_charge'),
+       attention_at = CASE WHEN attention <> 'unexpected_charge' THEN attention_at END
+     WHERE id = ANY ($1) AND goal = 'hold'`,
     [paymentIds, clock.now()],
   );
 

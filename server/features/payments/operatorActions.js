@@ -17,6 +17,9 @@ const audited =
       if (!payment) {
         throw new Refusal('not_found');
       }
+      if (payment.userId === operatorId) {
+        throw new Refusal('own_case');
+      }
       await act(tx, payment);
       await recordAudit(tx, {
         operatorId,

@@ -1,4 +1,5 @@
 import { DAY } from '@genchi/domain/time';
+import { addJobs } from '../../platform/jobs.js';
 import { id as idSchema } from '../../platform/schemas.js';
 import { agreesWith } from './intents.js';
 import { settleLater } from './settle.js';
@@ -6,6 +7,10 @@ import { settleLater } from './settle.js';
 export const RECENT = 2 * DAY;
 // Card networks take disputes for about four months after the service.
 export const DISPUTABLE = 180 * DAY;
+
+// A job that runs for minutes is taken for abandoned, and started again.
+const INTENTS_PER_JOB = 500;
+const AFTER_OTHER_WORK = 20;
 
 const PAYMENT_ID = new RegExp(idSchema.pattern);
 
@@ -48,22 +53,67 @@ export const syncIntent = async (services, { intentId }) => {
   }
 };
 
-/** Compares a period of the provider's books with ours, in both directions. */
-export const reconcile = async (services, period) => {
-  const now = services.clock.now();
-  const createdSince = new Date(now - period);
-  const listed = [];
-  for await (const intent of services.payments.listIntents({ createdSince })) {
-    await compare(services, intent);
-    listed.push(intent.id);
+const listBatch = async ({ payments }, { createdSince, afterId }) => {
+  const intents = [];
+  const listing = payments.listIntents({
+    createdSince: new Date(createdSince),
+    afterId,
+  });
+  for await (const intent of listing) {
+    if (intents.push(intent) === INTENTS_PER_JOB) {
+      break;
+    }
   }
-  const unlisted = await services.db.all(
-    `SELECT id FROM payments WHERE updated_at >= $1 AND provider_intent_id IS NOT NULL
-       AND NOT EXISTS (SELECT FROM unnest($2::text[]) listed WHERE listed = provider_intent_id)`,
-    [createdSince, listed],
+  return intents;
+};
+
+/** Compares the provider's newest intents after `afterId` with ours, in both directions, and queues the rest. */
+export const reconcileBatch = async (services, batch) => {
+  const { db } = services;
+  const { createdSince, createdBefore } = batch;
+  const intents = await listBatch(services, batch);
+  const intentIds = intents.map(intent => intent.id);
+  const known = await db.all(
+    'SELECT * FROM payments WHERE provider_intent_id = ANY ($1)',
+    [intentIds],
+  );
+  const byIntent = new Map(known.map(each => [each.providerIntentId, each]));
+  for (const intent of intents) {
+    if (!agreesWith(byIntent.get(intent.id) ?? {}, intent)) {
+      await compare(services, intent);
+    }
+  }
+
+  const hasMore = intents.length === INTENTS_PER_JOB;
+  const reached = hasMore
+    ? Math.min(createdBefore, ...known.map(payment => payment.createdAt))
+    : createdSince;
+  const unlisted = await db.all(
+    `SELECT id FROM payments WHERE created_at >= $1 AND created_at < $2
+       AND provider_intent_id IS NOT NULL AND provider_intent_id <> ALL ($3)`,
+    [new Date(reached), new Date(createdBefore), intentIds],
   );
   await settleLater(
     services,
     unlisted.map(payment => payment.id),
   );
+  if (hasMore) {
+    const rest = {
+      createdSince,
+      createdBefore: reached,
+      afterId: intentIds.at(-1),
+    };
+    await addJobs(services, 'reconcile_batch', [rest], {
+      priority: AFTER_OTHER_WORK,
+    });
+  }
+};
+
+/** Compares the latest `period` of the provider's books with ours. */
+export const reconcile = (services, period) => {
+  const now = services.clock.now().getTime();
+  return reconcileBatch(services, {
+    createdSince: now - period,
+    createdBefore: now,
+  });
 };

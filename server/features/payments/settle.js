@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, SECOND } from '@genchi/domain/time';
+import { HOUR, MINUTE, SECOND } from '@genchi/domain/time';
 import { addJobs } from '../../platform/jobs.js';
 import { checkPayment, recordAnswer } from './answers.js';
 import { placeHold } from './holds.js';
@@ -9,6 +9,7 @@ import { chaseFailedCharge, renewLapsedHold } from './unpaidFees.js';
 
 const LONGEST_REPLY_DELAY = 2 * SECOND;
 const STUCK_AFTER = HOUR;
+const STUCK_REST = 15 * MINUTE;
 // After the sweeps, and before mail.
 const JOB_PRIORITY = 5;
 
@@ -77,12 +78,20 @@ export const settleNow = (services, paymentIds) => {
   ]);
 };
 
-const flagIfStuck = ({ db, clock }, paymentId) =>
-  db.run(
-    `UPDATE payments SET attention = 'stuck', attention_at = $2
-     WHERE id = $1 AND attention IS NULL AND updated_at <= $3`,
-    [paymentId, clock.now(), new Date(clock.now() - STUCK_AFTER)],
+const flagIfStuck = ({ db, clock }, paymentId) => {
+  const now = clock.now().getTime();
+  return db.run(
+    `UPDATE payments SET attention = coalesce(attention, 'stuck'), check_at = $3,
+       attention_at = CASE WHEN attention IS NULL THEN $2 ELSE attention_at END
+     WHERE id = $1 AND updated_at <= $4`,
+    [
+      paymentId,
+      new Date(now),
+      new Date(now + STUCK_REST),
+      new Date(now - STUCK_AFTER),
+    ],
   );
+};
 
 /** A payment's job: takes its next steps or, if it has none, asks the provider what has changed. */
 export const settlePayment = async (services, { paymentId }) => {
@@ -99,10 +108,14 @@ export const settlePayment = async (services, { paymentId }) => {
   }
 };
 
-/** Works from the payments themselves, so it also resumes what a killed server left undone. */
+/**
+ * Works from the payments themselves, so it also resumes what a killed server left undone.
+ * Queueing a job again restarts its backoff, so a stuck payment waits for its `check_at`.
+ */
 export const resumePayments = async services => {
   const waiting = await services.db.all(
-    'SELECT id FROM payments WHERE next_step IS NOT NULL OR check_at <= $1',
+    `SELECT id FROM payments
+     WHERE (next_step IS NOT NULL AND attention IS DISTINCT FROM 'stuck') OR check_at <= $1`,
     [services.clock.now()],
   );
   await settleLater(

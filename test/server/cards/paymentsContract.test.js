@@ -41,10 +41,11 @@ const startSetup = async () => {
   return { customerId, token: await payments.createCardSetup(customerId) };
 };
 
-const listSince = async time => {
+const listSince = async (time, afterId) => {
   const intents = [];
   for await (const intent of payments.listIntents({
     createdSince: new Date(time),
+    afterId,
   })) {
     intents.push(intent);
   }
@@ -196,6 +197,15 @@ describe.each([...LOCAL, ...SANDBOX])('%s', (_, open) => {
     const refunded = await payments.refund((await charge()).id, 'one');
     expect(await listSince(Date.now() - MINUTE)).toContainEqual(refunded);
     expect(await listSince(Date.now() + DAY)).toEqual([]);
+  });
+
+  test('a list goes on after a given intent', async () => {
+    const since = Date.now() - MINUTE;
+    await payments.authorize(await newHoldRequest(provider));
+    await payments.authorize(await newHoldRequest(provider));
+    const [newest, ...older] = await listSince(since);
+
+    expect(await listSince(since, newest.id)).toEqual(older);
   });
 });
 

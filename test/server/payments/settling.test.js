@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, HOUR } from '@genchi/domain/time';
+import { DAY, HOUR, MINUTE } from '@genchi/domain/time';
 import { retryJobsNow } from '../../../dev/settle.js';
+import { grantOperatorRole } from '../../../server/features/auth/operatorRole.js';
 import { checkPayment } from '../../../server/features/payments/answers.js';
 import { withIntent } from '../../../server/features/payments/intents.js';
 import { readPayment } from '../../../server/features/payments/ledger.js';
@@ -90,7 +91,7 @@ describe('when the provider does not answer', () => {
     },
   );
 
-  test('captures go before an operator after an hour, and resume even with their jobs lost', async () => {
+  test('captures go before an operator after an hour, and are then tried every 15 minutes, even with their jobs lost', async () => {
     server.provider.failNext('capture', 'before', Infinity);
     const { member } = await payer();
     await server.advanceClock(HOUR);
@@ -102,8 +103,10 @@ describe('when the provider does not answer', () => {
       'SELECT graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
     );
     server.provider.clearFaults();
-    await server.settle();
+    await server.advanceClock(MINUTE);
+    expect(await feeStates([member])).toEqual(['authorized']);
 
+    await server.advanceClock(15 * MINUTE);
     expect(await feeStates([member])).toEqual(['captured']);
     expect(await attentionFor(member)).toEqual([]);
   });
@@ -187,6 +190,17 @@ describe('a refund', () => {
     });
   });
 
+  test("by hand is never of the operator's own fee", async () => {
+    const { member, payment } = await payer();
+    await grantOperatorRole(server.services, member.email);
+
+    const reply = await member.post(`/operator/payments/${payment.id}/refund`, {
+      note: 'Goodwill',
+    });
+
+    expect(reply.code).toBe('own_case');
+  });
+
   test('by hand needs a reason, happens once, and is audited', async () => {
     const { member, payment } = await payer();
     expect((await act('refund', payment, ' ')).code).toBe('required');
@@ -238,6 +252,42 @@ describe('reconciliation', () => {
     expect(await paymentsOf(member)).toMatchObject([
       { state: 'refunded', reason: 'operator_refund' },
     ]);
+  });
+
+  test('goes through a long ledger in several jobs, and reads again only what differs', async () => {
+    const { member, intent } = await payer();
+    await server.provider.payments.refund(intent.id, 'from the dashboard');
+    await server.db.run(
+      `WITH theirs AS (
+         INSERT INTO stand_in.intents (id, "amountYen", state, "createdAt")
+         SELECT 'pi_' || n, 500, 'released', $1::timestamptz + n * interval '1 ms'
+         FROM generate_series(1, 1100) n RETURNING *)
+       INSERT INTO payments (provider_intent_id, amount_yen, goal, state, created_at, updated_at)
+       SELECT id, 500, 'return', state, "createdAt", "createdAt" FROM theirs`,
+      [server.clock.now()],
+    );
+    await server.advanceClock(MINUTE);
+    const reads = server.provider.countCalls('readIntent');
+
+    await reconcileNow();
+
+    expect(await feeStates([member])).toEqual(['refunded']);
+    expect(server.provider.countCalls('readIntent') - reads).toBeLessThan(10);
+  });
+
+  test('takes back its report of an early charge once the group confirms', async () => {
+    const { group, member, intent } = await payer({ size: 2 });
+    await server.provider.payments.capture(intent.id);
+    await reconcileNow();
+    expect(await attentionFor(member)).toMatchObject([
+      { attention: 'unexpected_charge' },
+    ]);
+
+    await join(await signUp(server), group);
+    await server.settle();
+
+    expect(await attentionFor(member)).toEqual([]);
+    expect(await intentStates(server, member)).toEqual(['captured']);
   });
 
   test('releases a hold that we never recorded, and reports such a charge', async () => {

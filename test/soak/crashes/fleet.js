@@ -26,7 +26,13 @@ export const startFleet = async ({ databaseUrl, smtpUrl, provider }) => {
 
   const calls = {
     ...provider.payments,
-    listIntents: ({ createdSince }) => provider.ledger(createdSince),
+    listIntents: async filter => {
+      const intents = [];
+      for await (const intent of provider.payments.listIntents(filter)) {
+        intents.push(intent);
+      }
+      return intents;
+    },
   };
 
   const answer = async (child, { id, name, args }) => {

@@ -156,10 +156,14 @@ export const stripeIntents = stripe => ({
   capture: id => capture(stripe, id),
   release: id => release(stripe, id),
   refund: (id, key) => refund(stripe, id, key),
-  listIntents: ({ createdSince }) =>
+  listIntents: ({ createdSince, afterId }) =>
     list(
       stripe,
-      { created: { gte: Math.floor(createdSince / 1000) }, limit: 100 },
+      {
+        created: { gte: Math.floor(createdSince / 1000) },
+        starting_after: afterId,
+        limit: 100,
+      },
       LONG_LIST,
     ),
 });
