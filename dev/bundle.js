@@ -3,7 +3,7 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { join, relative, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-// Makes both release bundles as the native builds would, and checks them. It needs neither platform's SDK.
+// Makes both release bundles, or those named, as the native builds would, and checks them. It needs neither platform's SDK.
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const OUTPUT = join(ROOT, 'build/bundles');
@@ -61,8 +61,10 @@ const findProblems = (sources, bytes) =>
       .map(source => `it contains ${source}`),
   ].filter(Boolean);
 
+const named = process.argv.slice(2);
+
 mkdirSync(OUTPUT, { recursive: true });
-for (const platform of ['android', 'ios']) {
+for (const platform of named.length > 0 ? named : ['android', 'ios']) {
   const file = join(OUTPUT, `${platform}.jsbundle`);
   bundle(platform, file);
   compile(file);
