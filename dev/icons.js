@@ -35,6 +35,7 @@ const draw = (shapes, pixels, margin = 0) => {
 };
 
 const PICTURES = {
+  'console/src/assets/logo.png': draw(logo, 160),
   // The App Store refuses an icon with an alpha channel.
   [`${IOS}/AppIcon.appiconset/icon.png`]: draw(
     ground() + mark,
