@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { Refusal } from '@genchi/domain/errors';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { loggerOptions, logRequest } from './logging.js';
 import { sendRefusal } from './refusals.js';
 
@@ -33,10 +33,11 @@ export const createHttpServer = async ({ settings, clock, logStream }) => {
     sendRefusal(new Refusal('not_found'), request, reply),
   );
 
-  await app.register(helmet, {
+  await app.register(multipart);
+
+  const addSecurityHeaders = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
-  await app.register(multipart);
   app.addHook('onRequest', (request, reply, done) => {
     // Apps set their countdowns by `date`, since a phone's own clock may be wrong.
     reply.headers({
@@ -44,7 +45,7 @@ export const createHttpServer = async ({ settings, clock, logStream }) => {
       'cache-control': 'no-store',
       'x-request-id': request.id,
     });
-    done();
+    addSecurityHeaders(request.raw, reply.raw, done);
   });
   app.addHook('onResponse', logRequest);
   return app;
