@@ -1,5 +1,6 @@
 import { DAY } from '@genchi/domain/time';
 import { retryJobsNow } from '../../dev/settle.js';
+import { mailNotice } from '../../server/features/notices/mail.js';
 import { notify } from '../../server/features/notices/notify.js';
 import { inTransaction } from '../../server/platform/database.js';
 import { eventually } from '../support/eventually.js';
@@ -85,6 +86,26 @@ test('mail waits out an outage, and its text adds no header or markup', async ()
     },
   ]);
   expect(server.mailbox.list('spy@genchi.test')).toEqual([]);
+});
+
+test('mail is given up only for an address that is refused for good', async () => {
+  const member = await newMember();
+  await notify(server.services, [member.id], 'vital', DETAILS);
+  const { items } = await member.must.get('/me/notices');
+  const sendRefused = (command, responseCode) => {
+    const error = Object.assign(new Error('Refused'), {
+      command,
+      responseCode,
+    });
+    const mailer = { send: () => Promise.reject(error) };
+    return mailNotice(
+      { ...server.services, mailer },
+      { noticeId: items[0].id },
+    );
+  };
+  await expect(sendRefused('RCPT TO', 550)).resolves.toBeUndefined();
+  await expect(sendRefused('RCPT TO', 450)).rejects.toThrow('Refused');
+  await expect(sendRefused('AUTH PLAIN', 535)).rejects.toThrow('Refused');
 });
 
 test('the inbox pages, marks only what was seen, and forgets after 90 days', async () => {

@@ -11,6 +11,13 @@ const LETTER = {
   }),
 };
 
+// An address that the mail server refuses for good would be refused on every retry.
+const throwUnlessUndeliverable = error => {
+  if (!(error.command === 'RCPT TO' && error.responseCode >= 500)) {
+    throw error;
+  }
+};
+
 export const mailNotice = async (services, { noticeId }) => {
   const { db, mailer, settings } = services;
   const notice = await db.one(
@@ -20,12 +27,14 @@ export const mailNotice = async (services, { noticeId }) => {
   );
   if (notice) {
     const { email, language } = notice;
-    await mailer.send({
-      to: email,
-      ...LETTER[language](
-        wordNotice(services, notice, language),
-        settings.company,
-      ),
-    });
+    await mailer
+      .send({
+        to: email,
+        ...LETTER[language](
+          wordNotice(services, notice, language),
+          settings.company,
+        ),
+      })
+      .catch(throwUnlessUndeliverable);
   }
 };
