@@ -132,3 +132,11 @@ CREATE INDEX ON audit_entries (operator_id, id);
 CREATE INDEX ON groups (created_at);
 CREATE INDEX ON groups (confirmed_at);
 CREATE INDEX ON groups (closed_at) WHERE status = 'cancelled';
+
+-- The chart's days that are over, each counted once.
+CREATE TABLE group_days (
+  starts_at timestamptz(3) PRIMARY KEY,
+  started integer NOT NULL,
+  confirmed integer NOT NULL,
+  cancelled integer NOT NULL
+);

@@ -86,4 +86,33 @@ test("the overview counts groups by Japan's days", async () => {
     { day: japanDay(midnight - HOUR), started: 1, confirmed: 0, cancelled: 0 },
     { day: japanDay(midnight), started: 1, confirmed: 1, cancelled: 1 },
   ]);
+
+  await formGroup(server, { size: 1 });
+  await server.moveClock(midnight + 2 * DAY);
+  const counted = await operator.must.get('/operator/overview');
+  expect(counted.days.slice(-4, -2)).toEqual([
+    days.at(-2),
+    { ...days.at(-1), started: 2 },
+  ]);
+  expect(await operator.must.get('/operator/overview')).toEqual(counted);
+});
+
+test('the overview stops counting a payment once it is dealt with', async () => {
+  const { members } = await formGroup(server);
+  await server.drainJobs();
+  const {
+    items: [payment],
+  } = await members[0].must.get('/me/payments');
+  const countWaiting = async () =>
+    (await operator.must.get('/operator/overview')).paymentsNeedingAttention;
+
+  await server.provider.dispute(payment.providerIntentId);
+  await server.provider.sendWebhook(server.url, payment.providerIntentId);
+  await server.drainJobs();
+  expect(await countWaiting()).toBe(1);
+
+  await operator.must.post(`/operator/payments/${payment.id}/resolve`, {
+    note: 'Accepted.',
+  });
+  expect(await countWaiting()).toBe(0);
 });
