@@ -105,7 +105,9 @@ CREATE TABLE payments (
 
 CREATE UNIQUE INDEX one_fee_per_membership ON payments (membership_id) WHERE goal <> 'return';
 CREATE INDEX ON payments (user_id, created_at, id);
-CREATE INDEX ON payments (updated_at);
+CREATE INDEX ON payments (created_at);
+CREATE INDEX fees_for_seats ON payments (event_id, state)
+WHERE membership_id IS NOT NULL AND goal <> 'return' AND reason IS DISTINCT FROM 'left_late';
 CREATE INDEX ON payments (id) WHERE next_step IS NOT NULL;
 CREATE INDEX ON payments (check_at) WHERE check_at IS NOT NULL;
 CREATE INDEX ON payments (attention_at, id) WHERE attention_at IS NOT NULL;
