@@ -8,19 +8,12 @@ const MAX_PIECES = 4;
 // As a subquery, so that the planner counts on stopping early and keeps to the date index.
 const GLANCE = '(SELECT 100)';
 
-/**
- * A parameter that the planner cannot see into. Given the values, PostgreSQL would plan
- * each search afresh, which takes longer than running it.
- */
-export const opaque = (position, type) =>
-  `(SELECT $${position}::${type})::${type}`;
-
-const TERMS = opaque(1, 'text[]');
-const PATTERNS = opaque(2, 'text[]');
-const LABELS = opaque(3, 'text[]');
-const EARLIEST = opaque(4, 'timestamptz');
-const LATEST = opaque(5, 'timestamptz');
-const REACHED = `(${opaque(6, 'timestamptz')}, ${opaque(7, 'uuid')})`;
+const TERMS = '$1::text[]';
+const PATTERNS = '$2::text[]';
+const LABELS = '$3::text[]';
+const EARLIEST = '$4::timestamptz';
+const LATEST = '$5::timestamptz';
+const REACHED = '($6::timestamptz, $7::uuid)';
 
 const FORWARDS = {
   order: 'ASC',

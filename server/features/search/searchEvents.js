@@ -3,11 +3,11 @@ import { parseInput } from '@genchi/domain/fields';
 import { dayRangeInput } from '@genchi/domain/search';
 import { DAY, HOUR, startOfJapanDay } from '@genchi/domain/time';
 import { isOpenTo, listedEventColumns } from './eventViews.js';
-import { BACKWARDS, eventFinder, opaque } from './matching.js';
+import { BACKWARDS, eventFinder } from './matching.js';
 
-const SINCE = opaque(8, 'timestamptz');
-const VIEWER = opaque(9, 'uuid');
-const NOW = opaque(10, 'timestamptz');
+const SINCE = '$8::timestamptz';
+const VIEWER = '$9::uuid';
+const NOW = '$10::timestamptz';
 
 const earliestStillOnAt = instant => new Date(instant - MAX_EVENT_HOURS * HOUR);
 
