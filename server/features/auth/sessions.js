@@ -22,12 +22,14 @@ export const openSession = async ({ db, clock }, userId) => {
 };
 
 const FIND_SESSION_ACCOUNT = `
-  SELECT sessions.id AS session_id, ${ACCOUNT_COLUMNS}
-  FROM sessions JOIN users ON users.id = sessions.user_id
-  WHERE token_hash = $1 AND expires_at > $2 AND status NOT IN ('banned', 'deleted')`;
+  SELECT place, account.*
+  FROM unnest($1::bytea[], $2::timestamptz[]) WITH ORDINALITY AS asked (hash, now, place), LATERAL (
+    SELECT sessions.id AS session_id, ${ACCOUNT_COLUMNS}
+    FROM sessions JOIN users ON users.id = sessions.user_id
+    WHERE token_hash = hash AND expires_at > now AND status NOT IN ('banned', 'deleted') LIMIT 1) account`;
 
 export const findSessionAccount = ({ db, clock }, token) =>
-  db.one(FIND_SESSION_ACCOUNT, [hashToken(token), clock.now()]);
+  db.lookUp(FIND_SESSION_ACCOUNT, [hashToken(token), clock.now()]);
 
 export const closeSession = async (services, { id, sessionId }) => {
   await services.db.run('DELETE FROM sessions WHERE user_id = $1 AND id = $2', [

@@ -44,7 +44,16 @@ export const accountSchema = shape({
 
 /** A signed-up account as its owner sees it. */
 export const presentAccount = account => ({
-  ...account,
+  id: account.id,
+  email: account.email,
+  nickname: account.nickname,
+  birthDate: account.birthDate,
+  favouriteArtists: account.favouriteArtists,
+  homeArea: account.homeArea,
+  language: account.language,
+  status: account.status,
+  role: account.role,
+  avatarPreset: account.avatarPreset,
   avatarUrl: account.avatarId && `/avatars/${account.avatarId}`,
   preferences: {
     reminderMail: account.reminderMail,
