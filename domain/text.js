@@ -15,8 +15,15 @@ export const cleanText = (text, { multiline = false } = {}) => {
   return VISIBLE.test(shaped) ? shaped.trim() : '';
 };
 
-// Hermes and Node share no byte counter; each escape here stands for one UTF-8 byte.
-const countBytes = text => encodeURI(text).replace(/%../g, '.').length;
+// Hermes and Node share no UTF-8 byte counter.
+const countBytes = text => {
+  let bytes = 0;
+  for (const character of text) {
+    const point = character.codePointAt(0);
+    bytes += 1 + (point >= 0x80) + (point >= 0x800) + (point >= 0x10000);
+  }
+  return bytes;
+};
 
 /** The error code for cleaned text that breaks its limit, or null. */
 export const textProblem = (text, { min, max }) => {
