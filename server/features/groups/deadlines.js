@@ -8,7 +8,7 @@ import { dropReservation } from './joining.js';
 import { vacateSeat } from './leaving.js';
 import { lockGroup } from './locks.js';
 import { notifySeats } from './notices.js';
-import { readSeats } from './seats.js';
+import { lockSeat } from './seats.js';
 
 // Leaves most of the database pool to requests.
 const AT_ONCE = 3;
@@ -52,23 +52,25 @@ export const cancelShortGroups = async services => {
 export const removeUnpaidMembers = async services => {
   const now = services.clock.now();
   const due = await services.db.all(
-    `SELECT memberships.group_id, payment_id FROM memberships JOIN payments ON payments.id = payment_id
+    `SELECT memberships.* FROM memberships JOIN payments ON payments.id = payment_id
      WHERE pay_by <= $1 AND payments.state = 'failed'`,
     [now],
   );
-  await handleEach(services, due, async (tx, { groupId, paymentId }) => {
-    const group = await lockGroup(tx, groupId);
-    const seats = await readSeats(tx, groupId);
-    const unpaid = seats.find(seat => seat.paymentId === paymentId);
-    if (!unpaid || !isLive(group)) {
-      return [];
-    }
-    await notifySeats(tx, group, [unpaid], 'seat_lost');
-    return vacateSeat(tx, group, unpaid, {
-      state: 'removed',
-      reason: 'removed',
-    });
-  });
+  await handleEach(
+    services,
+    due,
+    async (tx, { groupId, userId, paymentId }) => {
+      const { group, seat } = await lockSeat(tx, groupId, userId);
+      if (seat?.paymentId !== paymentId || !isLive(group)) {
+        return [];
+      }
+      await notifySeats(tx, group, [seat], 'seat_lost');
+      return vacateSeat(tx, group, seat, {
+        state: 'removed',
+        reason: 'removed',
+      });
+    },
+  );
 };
 
 export const completePastGroups = async services => {

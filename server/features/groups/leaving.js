@@ -8,9 +8,8 @@ import { settleNow } from '../payments/settle.js';
 import { announceToSeats } from './announce.js';
 import { cancelGroup } from './closing.js';
 import { readGroup } from './groupViews.js';
-import { lockGroup } from './locks.js';
 import { notifySeats } from './notices.js';
-import { readSeats, recount } from './seats.js';
+import { lockSeat, readSeats, recount } from './seats.js';
 
 const FEE_KEPT = 'left_late';
 
@@ -72,19 +71,19 @@ const hasBeenMember = ({ db }, userId, groupId) =>
     [userId, groupId],
   );
 
+/** Gives whether the member had a seat. */
 const changeGroup = async (services, { userId, groupId }, change) => {
-  const paymentIds = await inTransaction(services, async tx => {
-    const group = await lockGroup(tx, groupId);
-    const seats = await readSeats(tx, groupId);
-    const own = seats.find(seat => seat.userId === userId);
-    return change(tx, group, own);
+  const { seat, paymentIds } = await inTransaction(services, async tx => {
+    const locked = await lockSeat(tx, groupId, userId);
+    return { ...locked, paymentIds: await change(tx, locked) };
   });
   await settleNow(services, paymentIds);
+  return Boolean(seat);
 };
 
 /** The refund is decided by `arrivedAt`, not by how long the request then waited. A repeat changes nothing. */
 export const leaveGroup = (services, request) =>
-  changeGroup(services, request, async (tx, group, seat) => {
+  changeGroup(services, request, async (tx, { group, seat }) => {
     const { userId, groupId, arrivedAt, expectedOutcome } = request;
     if (!seat) {
       return (await hasBeenMember(tx, userId, groupId))
@@ -103,7 +102,7 @@ export const leaveGroup = (services, request) =>
   });
 
 export const cancelOwnGroup = (services, request) =>
-  changeGroup(services, request, async (tx, group, seat) => {
+  changeGroup(services, request, async (tx, { group, seat }) => {
     if (!seat) {
       return refuseOutsider(tx, request.userId, group.id);
     }

@@ -6,9 +6,8 @@ import {
 import { settleLater } from '../payments/settle.js';
 import { announceToSeats } from './announce.js';
 import { reasonForLeaving, vacateSeat } from './leaving.js';
-import { lockGroup } from './locks.js';
 import { closeReservations } from './reservations.js';
-import { readSeats } from './seats.js';
+import { lockSeat, readSeats } from './seats.js';
 
 /**
  * Takes a member out of a group that has yet to meet, and gives the ids of the payments to settle.
@@ -16,18 +15,16 @@ import { readSeats } from './seats.js';
  */
 export const removeFromGroup = async (tx, groupId, userId, cause) => {
   const now = tx.clock.now();
-  const group = await lockGroup(tx, groupId);
-  const seats = await readSeats(tx, groupId);
-  const own = seats.find(seat => seat.userId === userId);
-  if (!own || !isLive(group) || group.meetAt <= now) {
+  const { group, seat } = await lockSeat(tx, groupId, userId);
+  if (!seat || !isLive(group) || group.meetAt <= now) {
     return [];
   }
   return vacateSeat(
     tx,
     group,
-    own,
+    seat,
     cause === 'deleted'
-      ? { state: 'left', reason: reasonForLeaving(group, own, now) }
+      ? { state: 'left', reason: reasonForLeaving(group, seat, now) }
       : { state: 'removed', reason: 'removed' },
   );
 };

@@ -8,10 +8,10 @@ import {
   shape,
 } from '../../platform/schemas.js';
 import {
-  findGroup,
   listEventGroups,
   listMyGroups,
   readGroup,
+  readGroupJustLeft,
 } from './groupViews.js';
 import { joinRoutes } from './joinRoutes.js';
 import { cancelOwnGroup, leaveGroup } from './leaving.js';
@@ -76,7 +76,7 @@ export const routes = (app, services) => {
       },
     },
     async ({ user, params, body }, reply) => {
-      await leaveGroup(services, {
+      const hadSeat = await leaveGroup(services, {
         userId: user.id,
         groupId: params.id,
         arrivedAt: new Date(
@@ -85,8 +85,8 @@ export const routes = (app, services) => {
         expectedOutcome: body?.expectedOutcome,
       });
       // Leaving a group that holds a blocked member hides it from then on.
-      const group = await findGroup(services, user.id, params.id);
-      return group ?? { id: params.id, isMember: false, members: [] };
+      const read = hadSeat ? readGroupJustLeft : readGroup;
+      return read(services, user.id, params.id);
     },
   );
 

@@ -1,13 +1,21 @@
 import { statusFor } from '@genchi/domain/groups';
+import { lockGroup } from './locks.js';
 
 /** A group's current members, the earliest first. */
 export const readSeats = ({ db }, groupId) =>
   db.all(
-    `SELECT id, user_id, payment_id, plans_changed, pay_by,
+    `SELECT id, user_id, payment_id, plans_changed,
        (SELECT state FROM payments WHERE payments.id = payment_id) AS payment_state
      FROM memberships WHERE group_id = $1 AND state = 'joined' ORDER BY join_order`,
     [groupId],
   );
+
+/** Locks a group, and gives it with the member's seat in it, if they have one. */
+export const lockSeat = async (tx, groupId, userId) => {
+  const group = await lockGroup(tx, groupId);
+  const seats = await readSeats(tx, groupId);
+  return { group, seat: seats.find(seat => seat.userId === userId) };
+};
 
 /** Seats a member in a locked group, with the payment for it, and gives every seat's member and payment in order. */
 export const addSeat = ({ db, clock }, group, { userId, paymentId }) =>

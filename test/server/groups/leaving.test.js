@@ -119,10 +119,11 @@ describe('leaving', () => {
     const { group, members } = await formGroup(server);
     await block(members[1], members[0]);
 
-    expect((await leave(members[1], group)).body).toEqual({
-      id: group.id,
+    expect((await leave(members[1], group)).body).toMatchObject({
       isMember: false,
-      members: [],
+      memberCount: 2,
+      members: [{ id: members[2].id }],
+      meetSpot: null,
     });
     expect(await intentStates(server, members[1])).toEqual(['refunded']);
   });
