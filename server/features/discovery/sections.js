@@ -26,14 +26,17 @@ const FAVOURITES = `
       ORDER BY starts_at LIMIT ${DATES_PER_ARTIST}) dates))
   ORDER BY starts_at, id LIMIT ${SECTION_SIZE}`;
 
+// The planner would expect few groups to pass, and sort them all. Unable to see into
+// coalesce() and the limit's subquery, it reads the deadline index and stops early.
 const NEEDING_ONE_MORE = `
   SELECT id FROM (
     SELECT id, event_id, deadline_at FROM groups
-    WHERE status = 'open' AND deadline_at > $2 AND member_count = ${GROUP_SIZE.min - 1}
-      AND ${isOpenTo('$1', '$2')}
+    WHERE status = 'open' AND deadline_at > $2 AND coalesce(
+      member_count = ${GROUP_SIZE.min - 1} AND ${isOpenTo('$1', '$2')}
       AND event_id NOT IN (
-        SELECT event_id FROM memberships WHERE user_id = $1 AND state = 'joined' AND NOT group_cancelled)
-    ORDER BY deadline_at LIMIT ${MOST_URGENT_GROUPS}) urgent
+        SELECT event_id FROM memberships WHERE user_id = $1 AND state = 'joined' AND NOT group_cancelled),
+      false)
+    ORDER BY deadline_at LIMIT (SELECT ${MOST_URGENT_GROUPS})) urgent
   ORDER BY
     ARRAY(SELECT key FROM event_artists WHERE event_id = urgent.event_id) && ${FAVOURITE_KEYS} DESC,
     (SELECT area = $3 FROM events WHERE events.id = event_id) DESC,
