@@ -37,7 +37,7 @@ export const buildApp = async ({
   app.decorate('services', services);
   app.decorateRequest('user', null);
 
-  app.addHook('onRequest', refuseWhenOverloaded(pool));
+  app.addHook('onRequest', refuseWhenOverloaded(services.db));
   app.addHook('onRequest', request => guardRoute(services, request));
   for (const { routes } of FEATURES) {
     app.register(async scope => routes?.(scope, services));

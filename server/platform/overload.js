@@ -1,14 +1,19 @@
 import { Refusal } from '@genchi/domain/errors';
+import { sendRefusal } from './refusals.js';
 
 const MAX_WAITING_PER_CONNECTION = 40;
+// Without it, a few clients that retry instantly would leave the server time for nothing but refusing them.
+const REFUSAL_PAUSE_MS = 100;
+const UNAVAILABLE = new Refusal('unavailable');
 
-/** Past its capacity the server refuses at once, so that the requests it has taken still finish in time. */
-export const refuseWhenOverloaded = pool => (request, reply, done) => {
-  const hasRoom =
-    pool.waitingCount < pool.options.max * MAX_WAITING_PER_CONNECTION;
-  if (hasRoom || request.routeOptions.config.servedWhenOverloaded) {
+export const isOverloaded = db =>
+  db.countWaiting() >= db.pool.options.max * MAX_WAITING_PER_CONNECTION;
+
+/** Past its capacity the server refuses new requests, so that those it has taken still finish in time. */
+export const refuseWhenOverloaded = db => (request, reply, done) => {
+  if (!isOverloaded(db) || request.routeOptions.config.servedWhenOverloaded) {
     return done();
   }
   reply.header('retry-after', 1);
-  done(new Refusal('unavailable'));
+  setTimeout(sendRefusal, REFUSAL_PAUSE_MS, UNAVAILABLE, request, reply);
 };

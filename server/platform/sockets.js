@@ -2,10 +2,12 @@ import { Refusal } from '@genchi/domain/errors';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import Ajv from 'ajv';
 import { Server } from 'socket.io';
-import { sessionRoom, userRoom } from './live.js';
+import { serveRelays, sessionRoom, userRoom } from './live.js';
+import { isOverloaded } from './overload.js';
 import { createPeerLink } from './peerLink.js';
 import { toRefusal } from './refusals.js';
 import {
+  createFloodBar,
   drop,
   policeConnection,
   SOCKET_LIMITS,
@@ -14,29 +16,6 @@ import {
 
 // NOTIFY takes fewer than 8,000 bytes; the adapter's default would lose a payload of exactly that size.
 const MAX_NOTIFY_BYTES = 7999;
-
-const emitHere = (io, payload, audiences) => {
-  const served = [];
-  for (const { event, rooms } of audiences) {
-    io.local.to(rooms).except(served).emit(event, payload);
-    served.push(...rooms);
-  }
-};
-
-/**
- * Sends a payload to each socket once, as the `event` of the first audience whose `rooms` hold it.
- * Unlike a broadcast, it serves this process's sockets without waiting for PostgreSQL to tell the others.
- */
-export const emitAtOnce = ({ db, io }, payload, audiences) => {
-  // Socket.IO reads an empty list of rooms as "everyone".
-  const addressed = audiences.filter(({ rooms }) => rooms.length > 0);
-  if (addressed.length > 0) {
-    db.afterCommit(() => {
-      emitHere(io, payload, addressed);
-      io.serverSideEmit('relay', payload, addressed);
-    });
-  }
-};
 
 export const createSocketServer = (httpServer, { settings, log }) => {
   let isStopping = false;
@@ -55,7 +34,7 @@ export const createSocketServer = (httpServer, { settings, log }) => {
       errorHandler: err => log.warn({ err }, 'broadcast failed'),
     }),
   });
-  io.on('relay', (payload, audiences) => emitHere(io, payload, audiences));
+  serveRelays(io);
   io.engine.on('connection', policeConnection);
 
   // A phone without signal never answers a closing handshake, which would hold up the stop.
@@ -81,7 +60,8 @@ export const createSocketServer = (httpServer, { settings, log }) => {
 
 /** `events` maps a name to `{ schema, handle(services, socket, payload) }`. Each is acknowledged with `{ ok }` or `{ error }`. */
 export const serveSocketEvents = (services, { authenticate, events }) => {
-  const { io, log } = services;
+  const { db, io, log } = services;
+  const passFloodBar = createFloodBar();
   const ajv = new Ajv({ removeAdditional: true });
   const handlers = new Map(
     Object.entries(events).map(([name, { schema, handle }]) => [
@@ -90,8 +70,15 @@ export const serveSocketEvents = (services, { authenticate, events }) => {
     ]),
   );
 
+  const refuseIfOverloaded = () => {
+    if (isOverloaded(db)) {
+      throw new Refusal('unavailable');
+    }
+  };
+
   const answer = async (socket, name, payload) => {
     try {
+      refuseIfOverloaded();
       const handler = handlers.get(name);
       if (!handler?.isValid(payload)) {
         throw new Refusal('invalid_request');
@@ -104,7 +91,9 @@ export const serveSocketEvents = (services, { authenticate, events }) => {
 
   io.use(async (socket, next) => {
     try {
+      refuseIfOverloaded();
       const account = await authenticate(socket.handshake.auth.token);
+      passFloodBar(account.id, socket.conn);
       socket.data = { userId: account.id, sessionId: account.sessionId };
       next();
     } catch (error) {

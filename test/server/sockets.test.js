@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Refusal } from '@genchi/domain/errors';
+import pg from 'pg';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   queryOnce,
 } from '../../dev/databases.js';
+import { createDatabase } from '../../server/platform/database.js';
 import { userRoom } from '../../server/platform/live.js';
 import { migrate } from '../../server/platform/migrate.js';
 import { SOCKET_LIMITS } from '../../server/platform/socketLimits.js';
@@ -40,7 +42,7 @@ const serve = async ({
     log,
   });
   serveSocketEvents(
-    { io, log },
+    { io, log, db: createDatabase(new pg.Pool()) },
     { authenticate, events: { work: { schema: { type: 'object' }, handle } } },
   );
   await once(http.listen(0, '127.0.0.1'), 'listening');
@@ -69,7 +71,7 @@ test('unknown events and odd payloads are refused, and the socket lives on', asy
   expect(await socket.emitWithAck('work', {})).toEqual({ ok: true });
 });
 
-test('a flooding socket gets one turn at a time, is refused, then dropped, while others are served', async () => {
+test('a flooding socket gets one turn at a time, is refused, then dropped and kept out, while others are served', async () => {
   let started = 0;
   const { connect } = await serve({
     handle: (_services, _socket, { hangs }) =>
@@ -87,7 +89,18 @@ test('a flooding socket gets one turn at a time, is refused, then dropped, while
   await once(flooder, 'disconnect');
 
   expect(started).toBe(1);
+  await expect(connect('a')).rejects.toThrow('rate_limited');
   expect(await other.emitWithAck('work', {})).toEqual({ ok: true });
+});
+
+test('a few very large packets are a flood too', async () => {
+  const socket = await (await serve()).connect('a');
+  const text = 'x'.repeat(SOCKET_LIMITS.charactersPerWindow / 20);
+  times(18, () => socket.emit('work', { text }));
+  expect(await socket.emitWithAck('work', { text })).toEqual({ ok: true });
+
+  socket.emit('work', { text });
+  await once(socket, 'disconnect');
 });
 
 test('a socket that stops reading is dropped, and its neighbour misses nothing', async () => {

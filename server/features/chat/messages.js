@@ -1,6 +1,5 @@
 import { wordSystemMessage } from '@genchi/domain/chat';
-import { userRoom } from '../../platform/live.js';
-import { emitAtOnce } from '../../platform/sockets.js';
+import { emitToAudiences, userRoom } from '../../platform/live.js';
 
 /** What presentMessage() takes, named so that a row reads the same inside JSON. */
 export const MESSAGE_COLUMNS = `
@@ -32,7 +31,7 @@ export const readerRoom = (channelId, userId) => `chat:${channelId}:${userId}`;
 /** Sockets that have joined the channel get `message`; the readers' others get `channel_activity`. */
 export const deliver = (services, message, readerIds) => {
   const joined = readerIds.map(id => readerRoom(message.channelId, id));
-  emitAtOnce(services, message, [
+  emitToAudiences(services, message, [
     { event: 'message', rooms: joined },
     { event: 'channel_activity', rooms: readerIds.map(userRoom) },
   ]);

@@ -1,7 +1,11 @@
 import { once } from 'node:events';
 import { SEND_LIMIT } from '@genchi/domain/chat';
+import { inTransaction } from '../../../server/platform/database.js';
+import { emitTo, userRoom } from '../../../server/platform/live.js';
 import { enter, formChat, storedTexts } from '../../support/chat.js';
-import { signUpOperator } from '../../support/people.js';
+import { eventually } from '../../support/eventually.js';
+import { newEmail, signUpOperator } from '../../support/people.js';
+import { block } from '../../support/safety.js';
 import { startServerProcess } from '../../support/serverProcess.js';
 import { serverForFile } from '../../support/testServer.js';
 
@@ -73,6 +77,76 @@ describe('with a second process', () => {
 
     await expect(chat.members[1].via(peer.url).connect()).rejects.toThrow(
       'suspended',
+    );
+  });
+
+  test('signing out on one server ends the session and its socket on the other', async () => {
+    const chat = await formChat(server, [{}, {}]);
+    const [, there] = await enterApart(chat);
+    const member = chat.members[1];
+    await member.via(peer.url).must.get('/me');
+    await Promise.all([
+      once(there, 'disconnect'),
+      member.must.post('/auth/sign-out'),
+    ]);
+
+    expect((await member.via(peer.url).get('/me')).code).toBe('unauthorized');
+  });
+
+  test('a block made on one server holds on the other from the next message', async () => {
+    const chat = await formChat(server);
+    const [blocker, blocked] = await enterApart(chat);
+    const bystander = await enter(chat.members[2], chat.channelId);
+    await blocked.say('before');
+    await blocker.hears(['before']);
+
+    await block(...chat.members);
+    await blocked.say('hidden');
+    await bystander.hears(['before', 'hidden']);
+    await blocker.say('also hidden');
+    await bystander.say('last');
+
+    await blocker.hears(['before', 'also hidden', 'last']);
+    await blocked.hears(['before', 'hidden', 'last']);
+    expect(
+      await storedTexts(chat.members[0].via(peer.url), chat.channelId),
+    ).toEqual(['also hidden', 'last']);
+  });
+
+  test('taking turns between servers earns no more requests than staying on one', async () => {
+    const countCodesSent = async urls => {
+      const email = newEmail();
+      const replies = await Promise.all(
+        Array.from({ length: 8 }, (_, turn) =>
+          server.visitor
+            .via(urls[turn % urls.length])
+            .post('/auth/code', { email }),
+        ),
+      );
+      return replies.filter(reply => reply.code !== 'rate_limited').length;
+    };
+    const onOne = await countCodesSent([server.url]);
+
+    expect(onOne).toBeGreaterThan(0);
+    expect(onOne).toBeLessThan(8);
+    expect(await countCodesSent([server.url, peer.url])).toBe(onOne);
+  });
+
+  test('all that one commit announces crosses, in order, however much it is', async () => {
+    const chat = await formChat(server, [{}, {}]);
+    const [, there] = await enterApart(chat);
+    const news = Array.from({ length: 200 }, (_, at) => ({
+      at: new Date(at),
+      left: undefined,
+    }));
+    await inTransaction(server.services, async tx =>
+      news.forEach(item =>
+        emitTo(tx, [userRoom(chat.members[1].id)], 'news', item),
+      ),
+    );
+
+    await eventually(() =>
+      expect(there.heard('news')).toEqual(JSON.parse(JSON.stringify(news))),
     );
   });
 
