@@ -35,6 +35,15 @@ const freeAbandonedJobs = ({ db }) =>
      FROM graphile_worker.jobs WHERE locked_at < now() - interval '5 minutes'`,
   );
 
+// The queue keeps a job that has used up its attempts for ever. A week is time enough to look into it.
+const forgetFailedJobs = ({ db, clock }) =>
+  db.run(
+    `SELECT FROM graphile_worker.complete_jobs(ARRAY(
+       SELECT id FROM graphile_worker.jobs
+       WHERE attempts >= max_attempts AND updated_at < $1::timestamptz - interval '7 days'))`,
+    [clock.now()],
+  );
+
 // One failing step must not hold up the deadlines behind it.
 const runEach = async (services, steps) => {
   const failures = [];
@@ -55,10 +64,10 @@ export const sweep = (services, features) =>
 
 /** Deletes whatever has outlived its retention. */
 export const purge = (services, features) =>
-  runEach(
-    services,
-    features.flatMap(feature => feature.purges ?? []),
-  );
+  runEach(services, [
+    forgetFailedJobs,
+    ...features.flatMap(feature => feature.purges ?? []),
+  ]);
 
 const queueLogger = log =>
   new Logger(() => (level, message, meta) => {
