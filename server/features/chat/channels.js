@@ -29,7 +29,7 @@ const LIST = `
        LIMIT ${MAX_UNREAD_COUNT}) unread) AS unread_count,
     (SELECT to_json(latest) FROM (
        SELECT ${MESSAGE_COLUMNS},
-         (SELECT to_json(people) FROM people WHERE people.id = messages.user_id) AS person
+         (SELECT to_json(subject) FROM people subject WHERE subject.id = messages.user_id) AS person
        FROM ${SHOWN_MESSAGES} ORDER BY messages.seq DESC LIMIT 1) latest) AS latest
   FROM ${readableChannels('$1', '$2')} channel CROSS JOIN ${rosterFor('$1')}
   LEFT JOIN read_marks ON read_marks.channel_id = channel.id AND read_marks.user_id = $1

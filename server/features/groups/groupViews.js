@@ -67,7 +67,8 @@ const present = (row, now) => {
     part: row.part,
     meetAt: row.meetAt,
     meetSpot: row.isMember ? row.meetSpot : null,
-    note: row.note,
+    // The note is the starter's, and a block hides it with them.
+    note: starter ? row.note : '',
     capacity: row.capacity,
     status: row.status,
     cancelReason: row.cancelReason,
@@ -96,14 +97,9 @@ const readViews = async ({ db, clock }, query, values) => {
 const ANY_GROUP = `${GROUPS_WITH_EVENTS} WHERE groups.id = $2`;
 const ONE_GROUP = `${ANY_GROUP} AND ${IS_VISIBLE}`;
 
-/** A group as one member sees it, or undefined if there is none or a block hides it. */
-export const findGroup = async (services, viewerId, groupId) => {
-  const [group] = await readViews(services, ONE_GROUP, [viewerId, groupId]);
-  return group;
-};
-
+/** A group as one member sees it. One that a block hides is not found. */
 export const readGroup = async (services, viewerId, groupId) => {
-  const group = await findGroup(services, viewerId, groupId);
+  const [group] = await readViews(services, ONE_GROUP, [viewerId, groupId]);
   if (!group) {
     throw new Refusal('not_found');
   }
