@@ -96,12 +96,14 @@ export const moveEventGroups = async (tx, change) => {
 /** What cancelling or moving an event would touch. */
 export const countEventImpact = ({ db }, eventId) =>
   db.one(
-    `SELECT count(DISTINCT groups.id) AS groups, count(*) AS members,
-       count(*) FILTER (WHERE payments.state = 'authorized') AS held_payments,
-       count(*) FILTER (WHERE payments.state = 'captured') AS captured_payments
-     FROM groups
-     JOIN memberships ON memberships.group_id = groups.id AND memberships.state = 'joined'
-     JOIN payments ON payments.id = payment_id
-     WHERE groups.event_id = $1 AND closed_at IS NULL`,
+    `SELECT groups, members, held_payments, captured_payments
+     FROM (
+       SELECT count(*) AS groups, coalesce(sum(member_count), 0) AS members
+       FROM groups WHERE event_id = $1 AND closed_at IS NULL) live,
+     LATERAL (
+       SELECT count(*) FILTER (WHERE state = 'authorized') AS held_payments,
+         count(*) FILTER (WHERE state = 'captured') AS captured_payments
+       FROM payments WHERE event_id = $1 AND live.groups > 0
+         AND membership_id IS NOT NULL AND goal <> 'return' AND reason IS DISTINCT FROM 'left_late') fees`,
     [eventId],
   );

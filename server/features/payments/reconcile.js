@@ -85,8 +85,9 @@ export const reconcileBatch = async (services, batch) => {
   }
 
   const hasMore = intents.length === INTENTS_PER_JOB;
+  const afterId = intentIds.at(-1);
   const reached = hasMore
-    ? Math.min(createdBefore, ...known.map(payment => payment.createdAt))
+    ? Math.min(createdBefore, byIntent.get(afterId)?.createdAt ?? Infinity)
     : createdSince;
   const unlisted = await db.all(
     `SELECT id FROM payments WHERE created_at >= $1 AND created_at < $2
@@ -98,11 +99,7 @@ export const reconcileBatch = async (services, batch) => {
     unlisted.map(payment => payment.id),
   );
   if (hasMore) {
-    const rest = {
-      createdSince,
-      createdBefore: reached,
-      afterId: intentIds.at(-1),
-    };
+    const rest = { createdSince, createdBefore: reached, afterId };
     await addJobs(services, 'reconcile_batch', [rest], {
       priority: AFTER_OTHER_WORK,
     });
