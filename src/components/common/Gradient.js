@@ -9,7 +9,13 @@ export const Gradient = ({ name = 'brand', vertical }) => {
   const stops = useTheme().gradients[name];
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      <Svg width="100%" height="100%">
+      {/* On Android a shape sized in percent keeps its first size when the view changes. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient
             id={id}
@@ -27,7 +33,7 @@ export const Gradient = ({ name = 'brand', vertical }) => {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${id})`} />
+        <Rect width={100} height={100} fill={`url(#${id})`} />
       </Svg>
     </View>
   );

@@ -20,6 +20,8 @@ const Options = ({
 }) => (
   <Picker
     aria-label={label}
+    // The native pickers pass on no aria props.
+    accessibilityLabel={label}
     prompt={label}
     selectedValue={value ?? NOTHING}
     // By position, because a browser turns every value into a string.
@@ -90,5 +92,10 @@ export const Select = Platform.OS === 'ios' ? WheelSelect : ListSelect;
 const useStyles = makeStyles(({ colors }) => ({
   face: { pointerEvents: 'none' },
   wheelItem: { fontFamily: FONTS.regular, color: colors.text },
-  unseen: { width: '100%', height: '100%', opacity: 0 },
+  unseen: {
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a fully transparent view.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 }));

@@ -52,6 +52,8 @@ export const TextBox = ({
         }}
         style={styles.input}
         outlineStyle={styles.outline}
+        // iOS lifts a multiline field above the keyboard only if it grows instead of scrolling.
+        scrollEnabled={!props.multiline}
         contentStyle={props.multiline && styles.multiline}
         {...props}
       />

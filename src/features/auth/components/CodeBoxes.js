@@ -45,7 +45,6 @@ export const CodeBoxes = ({ label, code, invalid, onChange }) => {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Button, IconButton, Text } from '../../../components/common';
 import { GUTTER, RADIUS, SPACING } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
@@ -86,7 +86,7 @@ export const Transcript = ({ ref, groupId, log }) => {
         }
         onStartReachedThreshold={0.5}
         onScroll={trackScroll}
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.top}>
