@@ -1,9 +1,5 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperTheme } from 'react-native-paper';
 
 export const SPACING = { xs: 4, s: 8, m: 16, l: 24, xl: 32, xxl: 40 };
 export const GUTTER = { list: 16, form: 32 };
@@ -93,8 +89,10 @@ const DARK = {
   shadow: 'rgba(0, 0, 0, 0.3)',
 };
 
-const paperTheme = (base, colors) => ({
-  ...base,
+// Importing Paper's own dark theme would put all of Paper in a release bundle.
+const paperTheme = (dark, colors) => ({
+  ...PaperTheme,
+  dark,
   fonts: configureFonts({
     config: {
       fontFamily: FONTS.regular,
@@ -103,8 +101,11 @@ const paperTheme = (base, colors) => ({
     },
   }),
   colors: {
-    ...base.colors,
+    ...PaperTheme.colors,
     primary: colors.accent,
+    onPrimary: colors.page,
+    surfaceDisabled: colors.fill,
+    onSurfaceDisabled: colors.inputBorder,
     background: colors.page,
     surface: colors.surface,
     surfaceVariant: colors.blushBorder,
@@ -133,8 +134,8 @@ const navigationTheme = (base, colors) => {
   };
 };
 
-const buildTheme = (colors, paperBase, navigationBase) => ({
-  dark: paperBase.dark,
+const buildTheme = (colors, navigationBase) => ({
+  dark: navigationBase.dark,
   colors,
   gradients: {
     brand: [colors.decoration, colors.gradientEnd],
@@ -145,11 +146,11 @@ const buildTheme = (colors, paperBase, navigationBase) => ({
     card: { boxShadow: `0 2px 12px ${colors.shadow}` },
     upward: { boxShadow: `0 -2px 12px ${colors.shadow}` },
   },
-  paper: paperTheme(paperBase, colors),
+  paper: paperTheme(navigationBase.dark, colors),
   navigation: navigationTheme(navigationBase, colors),
 });
 
 export const THEMES = {
-  light: buildTheme(LIGHT, MD3LightTheme, DefaultTheme),
-  dark: buildTheme(DARK, MD3DarkTheme, DarkTheme),
+  light: buildTheme(LIGHT, DefaultTheme),
+  dark: buildTheme(DARK, DarkTheme),
 };
