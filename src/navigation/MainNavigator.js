@@ -12,7 +12,6 @@ import { profileRoutes } from '../features/profile/routes';
 import { ReportSheet } from '../features/safety/components/ReportSheet';
 import { SanctionGate } from '../features/safety/components/SanctionGate';
 import { safetyRoutes } from '../features/safety/routes';
-import { searchRoutes } from '../features/search/routes';
 import { discardDraft } from '../features/sign-up/store/useSignUpStore';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useLinkStore } from '../store/useLinkStore';
@@ -21,7 +20,6 @@ import { TabNavigator } from './TabNavigator';
 
 const ROUTES = [
   { name: 'Tabs', component: TabNavigator },
-  ...searchRoutes,
   ...eventRoutes,
   ...groupRoutes,
   ...chatRoutes,

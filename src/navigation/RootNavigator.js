@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { QueryFallback, Screen } from '../components/common';
 import { authRoutes } from '../features/auth/routes';
 import { legalRoutes } from '../features/legal/routes';
 import { onboardingRoutes } from '../features/onboarding/routes';
 import { SplashScreen } from '../features/onboarding/screens/SplashScreen';
+import { prefetchSearch } from '../features/search/searchQueries';
 import { signUpRoutes } from '../features/sign-up/routes';
 import { accountQuery } from '../services/account';
 import { useSessionStore } from '../store/useSessionStore';
@@ -15,6 +17,13 @@ const SIGN_UP_ROUTES = [...signUpRoutes, ...legalRoutes];
 
 const SessionNavigator = () => {
   const account = useQuery(accountQuery);
+  const hasNothingSaved = account.data === undefined;
+  useEffect(() => {
+    if (hasNothingSaved) {
+      prefetchSearch();
+    }
+  }, [hasNothingSaved]);
+
   if (account.data) {
     return <MainNavigator />;
   }

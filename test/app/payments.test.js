@@ -106,7 +106,7 @@ describe('payment history', () => {
     ['Paid', {}, 'Charged on 1 August 2027.'],
     ['On hold', { state: 'authorized' }, /only when the group is confirmed/],
     [
-      'Released',
+      'Hold released',
       { state: 'released', reason: 'too_few_members' },
       /didn't reach three/,
     ],
@@ -115,7 +115,7 @@ describe('payment history', () => {
       { state: 'refunded', reason: 'event_cancelled' },
       'The event was cancelled.',
     ],
-    ['Failed', { state: 'failed' }, 'You were not charged.'],
+    ['Payment failed', { state: 'failed' }, 'You were not charged.'],
     ['Refund on its way', { inFlight: 'refund' }, /going back to the card/],
     ['Refund delayed', { refundFailed: true }, /didn't reach your card/],
   ])('explains a fee that reads "%s"', async (label, changes, explanation) => {

@@ -38,7 +38,9 @@ test('joining without a card leads to card registration, and then back', async (
   await enterCard(phone, TEST_CARDS.works);
   await joinOnScreen(phone);
   await expect(phone.text('2/6')).toBeVisible();
-  await expect(phone.text(t('groups:payment.authorized'))).toBeVisible();
+  await expect(
+    phone.text(t('payments:history.standings.authorized.label')),
+  ).toBeVisible();
 });
 
 test('the third member confirms the group, which an onlooker sees at once', async ({
@@ -164,6 +166,8 @@ test('a member whose charge failed pays again and keeps the seat', async ({
   await phone.button(t('groups:unpaid.action')).click();
   await phone.button(t('groups:fee.agreeAndPay')).click();
 
-  await expect(phone.text(t('groups:payment.captured'))).toBeVisible();
+  await expect(
+    phone.text(t('payments:history.standings.captured.label')),
+  ).toBeVisible();
   await expect(phone.button(t('groups:unpaid.action'))).toBeHidden();
 });

@@ -22,7 +22,7 @@ export const chat = {
   gone: {
     title: 'This chat is no longer available',
     message:
-      'Only current members can read a chat, and it is deleted 30 days after the group ends.',
+      'Only current members can read a chat, and it is deleted {{chatDays}} days after the group ends.',
     action: 'Go to My groups',
   },
 };

@@ -38,7 +38,6 @@ export const groups = {
       'Tap a member to see their profile, or to report or block them.',
     starter: 'Starter',
     you: 'You',
-    deleted: 'Deleted user',
     terms: 'Fee and cancellation',
     yourFee: 'Your fee',
     belowMinimum: 'Fewer than three members remain. The group stays confirmed.',
@@ -50,13 +49,6 @@ export const groups = {
       "This group didn't reach three members in time. Nobody was charged.",
     everyone_left: 'This group was cancelled because everyone left.',
     event_cancelled: 'The event was cancelled. Fees are released or refunded.',
-  },
-  payment: {
-    authorized: 'Held, not charged',
-    captured: 'Paid',
-    released: 'Hold released',
-    refunded: 'Refunded',
-    failed: 'Payment failed',
   },
   unpaid: {
     message: "We couldn't charge your card. Pay by {{time}} to keep your seat.",
@@ -86,9 +78,9 @@ export const groups = {
     changeCard: 'Change card',
     total: 'Total, tax included',
     finalAtOnce:
-      "The meetup is within 48 hours, so this fee can't be refunded if you leave.",
+      "The meetup is within {{refundHours}} hours, so this fee can't be refunded if you leave.",
     finalOnceConfirmed:
-      "The meetup is within 48 hours, so once the group is confirmed this fee can't be refunded.",
+      "The meetup is within {{refundHours}} hours, so once the group is confirmed this fee can't be refunded.",
     noTicket:
       'The fee is for the meetup and includes no ticket. All times are Japan time.',
     agreeAndJoin: 'Agree and join',

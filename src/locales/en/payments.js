@@ -15,7 +15,7 @@ export const payments = {
     note: 'There is no monthly fee. If you replace your card, fees already held or paid stay on the old one.',
     steps: {
       hold: {
-        title: '{{fee}} is held when you join',
+        title: '¥{{fee}} is held when you join',
         detail: "Tax included. If the group doesn't form, you pay nothing.",
       },
       charge: {
@@ -25,7 +25,7 @@ export const payments = {
       refund: {
         title: 'Refunded if you leave early',
         detail:
-          'Leave more than 48 hours before the meetup to get it all back.',
+          'Leave more than {{refundHours}} hours before the meetup to get it all back.',
       },
     },
   },
@@ -42,7 +42,7 @@ export const payments = {
       },
       captured: { label: 'Paid', meaning: 'Charged on {{date}}.' },
       released: {
-        label: 'Released',
+        label: 'Hold released',
         meaning: 'Released on {{date}}. You were not charged.',
       },
       refunded: {
@@ -50,7 +50,7 @@ export const payments = {
         meaning:
           'Refunded on {{date}}. Your card issuer may take a while to show it.',
       },
-      failed: { label: 'Failed', meaning: 'You were not charged.' },
+      failed: { label: 'Payment failed', meaning: 'You were not charged.' },
       refundFailed: {
         label: 'Refund delayed',
         meaning: "The refund didn't reach your card. Our team has been told.",

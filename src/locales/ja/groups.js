@@ -33,7 +33,6 @@ export const groups = {
       'メンバーをタップすると、プロフィールの確認や通報・ブロックができます。',
     starter: '作成者',
     you: 'あなた',
-    deleted: '退会したユーザー',
     terms: '参加費とキャンセル',
     yourFee: 'お支払い状況',
     belowMinimum: 'メンバーが3人未満になりました。グループは成立したままです。',
@@ -46,13 +45,6 @@ export const groups = {
     everyone_left: '全員が退出したため、中止になりました。',
     event_cancelled:
       'イベントが中止になりました。参加費は仮押さえの解除、または返金となります。',
-  },
-  payment: {
-    authorized: '仮押さえ中（未請求）',
-    captured: '支払い済み',
-    released: '仮押さえ解除済み',
-    refunded: '返金済み',
-    failed: '決済できませんでした',
   },
   unpaid: {
     message:
@@ -82,9 +74,9 @@ export const groups = {
     changeCard: 'カードを変更',
     total: '合計（税込）',
     finalAtOnce:
-      '集合まで48時間を切っているため、退出しても参加費は返金されません。',
+      '集合まで{{refundHours}}時間を切っているため、退出しても参加費は返金されません。',
     finalOnceConfirmed:
-      '集合まで48時間を切っているため、成立後は退出しても参加費は返金されません。',
+      '集合まで{{refundHours}}時間を切っているため、成立後は退出しても参加費は返金されません。',
     noTicket:
       '参加費にイベントのチケットは含まれません。日時はすべて日本時間です。',
     agreeAndJoin: '同意して参加を確定',

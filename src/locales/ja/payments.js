@@ -15,7 +15,7 @@ export const payments = {
     note: '月額料金はありません。カードを変更しても、仮押さえ中・お支払い済みの参加費は変更前のカードで精算されます。',
     steps: {
       hold: {
-        title: '参加時に{{fee}}を仮押さえ',
+        title: '参加時に{{fee}}円を仮押さえ',
         detail: '税込です。グループが不成立の場合、請求はありません。',
       },
       charge: {
@@ -24,7 +24,7 @@ export const payments = {
       },
       refund: {
         title: '早めの退出なら全額返金',
-        detail: '集合の48時間前より早い退出が対象です。',
+        detail: '集合の{{refundHours}}時間前より早い退出が対象です。',
       },
     },
   },

@@ -1,7 +1,6 @@
 import { PARTS } from '@genchi/domain/groups';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/common';
-import { Shelf } from './Shelf';
+import { Chip, Shelf } from '../../../components/common';
 
 export const PartFilter = ({ value, onChange }) => {
   const { t } = useTranslation('events');

@@ -14,6 +14,7 @@ import {
 } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useWording } from '../../../hooks/useWording';
 import { GroupCard } from '../../groups/components/GroupCard';
 import { EventAction } from '../components/EventAction';
@@ -23,7 +24,6 @@ import { ShareButton } from '../components/ShareButton';
 import { WatchButton } from '../components/WatchButton';
 import { useEvent } from '../hooks/useEvent';
 import { useEventGroups } from '../hooks/useEventGroups';
-import { useRefetchOnFocus } from '../hooks/useRefetchOnFocus';
 
 const NoGroups = ({ isFiltered }) => {
   const { t } = useTranslation('events');

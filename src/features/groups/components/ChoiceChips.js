@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip, Text } from '../../../components/common';
+import { Chip, ChipCloud, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 
 export const ChoiceChips = ({
@@ -12,7 +12,7 @@ export const ChoiceChips = ({
 }) => (
   <View style={styles.field}>
     <Text variant="smallBold">{label}</Text>
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <ChipCloud role="radiogroup" aria-label={label}>
       {choices.map(choice => (
         <Chip
           key={choice}
@@ -22,7 +22,7 @@ export const ChoiceChips = ({
           onPress={() => onChange(choice)}
         />
       ))}
-    </View>
+    </ChipCloud>
     {hint && (
       <Text variant="caption" color="secondary">
         {hint}
@@ -33,5 +33,4 @@ export const ChoiceChips = ({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.s },
 });

@@ -12,6 +12,7 @@ import {
   Section,
   Text,
 } from '../../../components/common';
+import { FIGURES } from '../../../constants/figures';
 import { SPACING } from '../../../constants/theme';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { useOnline } from '../../../hooks/useOnline';
@@ -104,8 +105,8 @@ export const FeeConfirmation = ({ group, action, send, onPaid, onBack }) => {
         <Banner
           text={
             isChargedAtOnce(group)
-              ? t('fee.finalAtOnce')
-              : t('fee.finalOnceConfirmed')
+              ? t('fee.finalAtOnce', FIGURES)
+              : t('fee.finalOnceConfirmed', FIGURES)
           }
         />
       )}

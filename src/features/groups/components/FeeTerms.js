@@ -30,7 +30,9 @@ export const FeeTerms = ({ group, ...section }) => {
         <Fact
           icon="receipt-outline"
           label={t('detail.yourFee')}
-          value={t(`payment.${group.seat.paymentState}`)}
+          value={t(
+            `payments:history.standings.${group.seat.paymentState}.label`,
+          )}
         />
       )}
       {(isOpen || !group.isMember) && (

@@ -1,10 +1,11 @@
+import { senderName } from '@genchi/domain/chat';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, Section, Tag } from '../../../components/common';
 import { useMe } from '../../../hooks/useMe';
 
 export const MemberList = ({ group }) => {
-  const { t } = useTranslation('groups');
+  const { t, i18n } = useTranslation('groups');
   const navigation = useNavigation();
   const me = useMe();
   const hasOthers = group.members.some(({ id }) => id !== me.id);
@@ -30,7 +31,7 @@ export const MemberList = ({ group }) => {
         <ListRow
           key={person.id}
           left={<Avatar person={person} size={48} ring />}
-          title={person.nickname ?? t('detail.deleted')}
+          title={senderName(person.nickname, i18n.language)}
           subtitle={person.id === group.starterId && t('detail.starter')}
           {...(person.nickname && endOf(person))}
         />

@@ -64,7 +64,11 @@ export const MyGroupCard = ({ group, channel }) => {
         <EventSummaryRow event={group.event} />
         <Seats group={group} />
         {group.seat.payBy && (
-          <Tag tone="warning" icon="alert-circle" label={t('payment.failed')} />
+          <Tag
+            tone="warning"
+            icon="alert-circle"
+            label={t('payments:history.standings.failed.label')}
+          />
         )}
       </Tappable>
       {channel && <ChatPreview channel={channel} onPress={opening('Chat')} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Header, QueryView, Screen, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 import { companyQuery } from '../../../services/company';
-import { FIGURES } from '../figures';
+import { FIGURES } from '../../../constants/figures';
 
 /** The legal text that the route names, filled in with the operating company's details. */
 export const DocumentScreen = ({ route }) => {

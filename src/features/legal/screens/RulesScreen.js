@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/art/Illustration';
 import {
   Header,
-  IconTile,
+  Point,
   Screen,
   Section,
   Text,
 } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
-import { FIGURES } from '../figures';
+import { FIGURES } from '../../../constants/figures';
 
 const RULE_ICONS = {
   basics: {
@@ -49,17 +49,12 @@ export const RulesScreen = () => {
       {Object.entries(RULE_ICONS).map(([section, rules]) => (
         <Section key={section} title={t(`ruleSections.${section}`)}>
           {Object.entries(rules).map(([rule, icon]) => (
-            <View key={rule} style={styles.rule}>
-              <IconTile name={icon} />
-              <View style={styles.words}>
-                <Text variant="bodyBold">
-                  {t(`rules.${rule}.title`, FIGURES)}
-                </Text>
-                <Text variant="small" color="secondary">
-                  {t(`rules.${rule}.text`, FIGURES)}
-                </Text>
-              </View>
-            </View>
+            <Point
+              key={rule}
+              icon={icon}
+              title={t(`rules.${rule}.title`, FIGURES)}
+              text={t(`rules.${rule}.text`, FIGURES)}
+            />
           ))}
         </Section>
       ))}
@@ -69,6 +64,4 @@ export const RulesScreen = () => {
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: SPACING.s, marginBottom: SPACING.s },
-  rule: { flexDirection: 'row', gap: 12, padding: SPACING.m },
-  words: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Tag, Text } from '../../../components/common';
+import { Avatar, Card, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
+import { ArtistTags } from './ArtistTags';
 
 /** What other members see of a profile. */
 export const ProfileCard = ({ profile, photoUri, children }) => (
@@ -12,11 +13,7 @@ export const ProfileCard = ({ profile, photoUri, children }) => (
       </Text>
     </View>
     {profile.favouriteArtists.length > 0 && (
-      <View style={styles.artists}>
-        {profile.favouriteArtists.map(artist => (
-          <Tag key={artist} label={artist} tone="accent" icon="musical-note" />
-        ))}
-      </View>
+      <ArtistTags names={profile.favouriteArtists} />
     )}
     {children}
   </Card>
@@ -26,5 +23,4 @@ const styles = StyleSheet.create({
   card: { gap: 12 },
   identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
   name: { flex: 1 },
-  artists: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -6,12 +6,10 @@ import {
   Screen,
   Section,
 } from '../../../components/common';
-import { useAction } from '../../../hooks/useAction';
 import { useMe } from '../../../hooks/useMe';
-import { signOut } from '../../../services/auth';
 import { refreshTopics } from '../../../services/queryClient';
-import { askToConfirm } from '../../../store/useDialogStore';
 import { NoticesButton } from '../../notices/components/NoticesButton';
+import { AccountSection } from '../components/AccountSection';
 import { LanguageRow } from '../components/LanguageRow';
 import { ProfileCard } from '../components/ProfileCard';
 
@@ -26,18 +24,6 @@ export const ProfileScreen = ({ navigation }) => {
   const { t } = useTranslation('profile');
   const me = useMe();
   const open = name => () => navigation.navigate(name);
-
-  const leave = useAction(async () => {
-    if (
-      await askToConfirm({
-        title: t('signOut.title'),
-        message: t('signOut.message'),
-        confirmLabel: t('signOut.confirm'),
-      })
-    ) {
-      await signOut();
-    }
-  });
 
   return (
     <Screen
@@ -104,23 +90,7 @@ export const ProfileScreen = ({ navigation }) => {
           />
         ))}
       </Section>
-      <Section
-        title={t('sections.account')}
-        note={t('signedInAs', { email: me.email })}
-      >
-        <ListRow
-          icon="log-out-outline"
-          title={t('signOut.action')}
-          right={null}
-          onPress={() => leave.run()}
-        />
-        <ListRow
-          danger
-          icon="trash-outline"
-          title={t('deleteAccount')}
-          onPress={open('DeleteAccount')}
-        />
-      </Section>
+      <AccountSection />
     </Screen>
   );
 };

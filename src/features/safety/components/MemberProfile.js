@@ -2,18 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Tag, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
+import { ArtistTags } from '../../profile/components/ArtistTags';
 
-const Artists = ({ title, names, ...tag }) =>
+const Artists = ({ title, names, tone }) =>
   names.length > 0 && (
     <View style={styles.artists}>
       <Text role="heading" aria-level={2} variant="smallBold">
         {title}
       </Text>
-      <View style={styles.tags}>
-        {names.map(name => (
-          <Tag key={name} label={name} style={styles.tag} {...tag} />
-        ))}
-      </View>
+      <ArtistTags names={names} tone={tone} />
     </View>
   );
 
@@ -38,14 +35,10 @@ export const MemberProfile = ({ member }) => {
         />
       </View>
       <Card style={styles.card}>
-        <Artists
-          title={t('card.inCommon')}
-          names={artistsInCommon}
-          tone="accent"
-          icon="musical-notes"
-        />
+        <Artists title={t('card.inCommon')} names={artistsInCommon} />
         <Artists
           title={t('card.favourites')}
+          tone="neutral"
           names={favouriteArtists.filter(
             name => !artistsInCommon.includes(name),
           )}
@@ -64,6 +57,4 @@ const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: 12, paddingBottom: SPACING.s },
   card: { gap: 20 },
   artists: { gap: 10 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
-  tag: { paddingHorizontal: 12, paddingVertical: 6 },
 });

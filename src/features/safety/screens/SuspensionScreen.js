@@ -1,19 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner, ListRow, Screen, Section } from '../../../components/common';
-import { useAction } from '../../../hooks/useAction';
-import { signOut } from '../../../services/auth';
 import { refreshTopics } from '../../../services/queryClient';
 import { sanctionQuery } from '../../../services/safety';
+import { AccountSection } from '../../profile/components/AccountSection';
 import { SanctionLetter } from '../components/SanctionLetter';
 
 export const SuspensionScreen = ({ navigation }) => {
   const { t } = useTranslation('safety');
   const query = useQuery(sanctionQuery);
-  const leave = useAction(signOut);
   const open = screen => () => navigation.navigate(screen);
   return (
-    <Screen scroll onRefresh={() => refreshTopics('me')}>
+    <Screen scroll ground="grouped" onRefresh={() => refreshTopics('me')}>
       <SanctionLetter
         query={query}
         icon="pause-circle"
@@ -38,20 +36,7 @@ export const SuspensionScreen = ({ navigation }) => {
           onPress={open('Contact')}
         />
       </Section>
-      <Section>
-        <ListRow
-          icon="log-out-outline"
-          title={t('profile:signOut.action')}
-          right={null}
-          onPress={() => leave.run()}
-        />
-        <ListRow
-          danger
-          icon="trash-outline"
-          title={t('deletion.title')}
-          onPress={open('DeleteAccount')}
-        />
-      </Section>
+      <AccountSection />
     </Screen>
   );
 };

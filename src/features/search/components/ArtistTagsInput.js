@@ -3,10 +3,9 @@ import { MAX_FAVOURITE_ARTISTS } from '@genchi/domain/limits';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, Text, TextBox } from '../../../components/common';
+import { Chip, ChipCloud, Text, TextBox } from '../../../components/common';
 import { useTypedQuery } from '../hooks/useTypedQuery';
 import { useArtistSuggestions } from '../hooks/useArtistSuggestions';
-import { ChipCloud } from './ChipCloud';
 
 const withoutRepeats = names =>
   profileInput.fields.favouriteArtists.cast(names);

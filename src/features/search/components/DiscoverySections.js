@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Shelf } from '../../../components/common';
 import { useMe } from '../../../hooks/useMe';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useWording } from '../../../hooks/useWording';
-import { fetchDiscovery } from '../../../services/events';
 import { EventCard } from '../../events/components/EventCard';
-import { Shelf } from '../../events/components/Shelf';
-import { useRefetchOnFocus } from '../../events/hooks/useRefetchOnFocus';
+import { discoveryQuery } from '../searchQueries';
 import { OneMoreCard } from './OneMoreCard';
 import { SectionTitle } from './SectionTitle';
 
@@ -25,10 +25,7 @@ export const DiscoverySections = ({ onOpenEvent }) => {
   const { t } = useTranslation('search');
   const { areaText } = useWording();
   const { homeArea } = useMe();
-  const discovery = useQuery({
-    queryKey: ['events', 'discovery'],
-    queryFn: ({ signal }) => fetchDiscovery(signal),
-  });
+  const discovery = useQuery(discoveryQuery);
   useRefetchOnFocus(discovery);
   const { favourites, needOneMore, nearby } = discovery.data ?? {};
 

@@ -2,10 +2,9 @@ import { categoryName } from '@genchi/domain/events';
 import { todayRange, weekendRange } from '@genchi/domain/search';
 import { MINUTE } from '@genchi/domain/time';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/common';
+import { Chip, Shelf } from '../../../components/common';
 import { useNow } from '../../../hooks/useNow';
 import { useWording } from '../../../hooks/useWording';
-import { Shelf } from '../../events/components/Shelf';
 import { useDaysText } from '../hooks/useDaysText';
 
 const ANY_DAY = { from: undefined, to: undefined };

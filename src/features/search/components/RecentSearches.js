@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip } from '../../../components/common';
+import { Button, Chip, ChipCloud } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 import { forgetSearches, useSearchStore } from '../store/useSearchStore';
-import { ChipCloud } from './ChipCloud';
 import { SectionTitle } from './SectionTitle';
 
 export const RecentSearches = ({ onChoose }) => {

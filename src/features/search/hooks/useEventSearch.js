@@ -2,9 +2,9 @@ import { japanDay } from '@genchi/domain/time';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { searchEvents } from '../../../services/events';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { serverNow } from '../../../store/useClockStore';
-import { useRefetchOnFocus } from '../../events/hooks/useRefetchOnFocus';
+import { eventsQuery } from '../searchQueries';
 import { keepLastAnswered, useSearchStore } from '../store/useSearchStore';
 import { useTypedQuery } from './useTypedQuery';
 
@@ -21,9 +21,7 @@ export const useEventSearch = () => {
   const { q } = keyword;
 
   const results = usePagedQuery({
-    queryKey: ['events', { q, ...filters }],
-    fetchPage: ({ cursor, signal }) =>
-      searchEvents({ q, ...filters, cursor }, signal),
+    ...eventsQuery({ q, ...filters }),
     placeholderData: keepPreviousData,
   });
   useRefetchOnFocus(results);

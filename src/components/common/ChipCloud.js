@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../constants/theme';
+import { SPACING } from '../../constants/theme';
 
 export const ChipCloud = props => <View style={styles.cloud} {...props} />;
 

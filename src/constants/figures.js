@@ -3,7 +3,7 @@ import { GROUP_TIMES } from '@genchi/domain/groupTimes';
 import { FEE_YEN, GROUP_SIZE, MINIMUM_AGE } from '@genchi/domain/limits';
 import { DAY, HOUR } from '@genchi/domain/time';
 
-/** The numbers that the rules and legal texts quote. */
+/** The numbers that the app's explanations and legal texts quote. */
 export const FIGURES = {
   ...GROUP_SIZE,
   fee: FEE_YEN,

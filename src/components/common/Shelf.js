@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER, SPACING } from '../../../constants/theme';
+import { GUTTER, SPACING } from '../../constants/theme';
 
 /** A row of chips or `cards` that scrolls sideways, out past the list's gutters. */
 export const Shelf = ({ cards, ...props }) => (
