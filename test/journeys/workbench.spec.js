@@ -1,7 +1,7 @@
 import { DAY } from '@genchi/domain/time';
 import { expect, test } from './support/fixtures.js';
 
-test("the workbench's mailbox signs one phone in, and its clock moves the server's", async ({
+test("the workbench's mailbox signs one phone in, and its clock moves the server's and the phone's", async ({
   server,
   openPage,
   t,
@@ -33,7 +33,13 @@ test("the workbench's mailbox signs one phone in, and its clock moves the server
     second.getByRole('button', { name: t('onboarding:start') }),
   ).toBeVisible();
 
+  const phoneReply = page.waitForResponse(
+    reply =>
+      reply.url().endsWith('/me') &&
+      Date.parse(reply.headers().date) > Date.now() + DAY,
+  );
   await page.getByRole('button', { name: '+1 week' }).click();
+  await phoneReply;
   await expect
     .poll(() => Math.round((server.clock.now() - Date.now()) / DAY))
     .toBe(7);

@@ -1,6 +1,7 @@
 import { DAY, formatInJapan, HOUR } from '@genchi/domain/time';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import axios from 'axios';
+import { clockMoves } from '../clockMoves';
 
 const STEPS = {
   '+1 hour': HOUR,
@@ -15,6 +16,7 @@ export const Clock = () => {
   });
   const move = useMutation({
     mutationFn: instant => axios.post('/dev/clock', { now: new Date(instant) }),
+    onSuccess: () => clockMoves.postMessage('moved'),
     onSettled: () => refetch(),
   });
 
