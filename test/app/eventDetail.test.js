@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { MINUTE } from '@genchi/domain/time';
+import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { EventDetailScreen } from '../../src/features/events/screens/EventDetailScreen';
 import { tap } from './support/gestures';
@@ -53,6 +54,17 @@ test('a cancelled event says so and takes no group', async () => {
   await openEvent({ cancelledAt: new Date().toISOString() });
   expect(screen.getByText(/cancelled/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start group' })).toBeNull();
+});
+
+test('an event left open keeps up with the server', async () => {
+  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
+  const { server } = await openEvent();
+  const route = 'GET /events/Night';
+  server.replies[route] = { ...server.replies[route], title: 'Encore' };
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE / 4));
+  expect(
+    await screen.findByRole('heading', { name: 'Encore' }),
+  ).toBeOnTheScreen();
 });
 
 test('the part filter reaches groups beyond the first page', async () => {

@@ -4,8 +4,9 @@ import { fetchEvent } from '../../../services/events';
 export const eventKey = eventId => ['event', eventId];
 
 /** An event with the first page of its groups. */
-export const useEvent = eventId =>
+export const useEvent = (eventId, options) =>
   useQuery({
     queryKey: eventKey(eventId),
     queryFn: ({ signal }) => fetchEvent(eventId, signal),
+    ...options,
   });

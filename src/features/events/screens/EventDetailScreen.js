@@ -1,4 +1,6 @@
 import { isLive, startProblem } from '@genchi/domain/groups';
+import { SECOND } from '@genchi/domain/time';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,6 +27,9 @@ import { WatchButton } from '../components/WatchButton';
 import { useEvent } from '../hooks/useEvent';
 import { useEventGroups } from '../hooks/useEventGroups';
 
+// Only a group's members and watchers hear of it over the socket.
+const NEW_GROUPS_CHECK = 10 * SECOND;
+
 const NoGroups = ({ isFiltered }) => {
   const { t } = useTranslation('events');
   return (
@@ -44,7 +49,9 @@ export const EventDetailScreen = ({ route, navigation }) => {
   const { errorText } = useWording();
   const now = useNow();
   const [part, setPart] = useState(null);
-  const eventQuery = useEvent(route.params.eventId);
+  const eventQuery = useEvent(route.params.eventId, {
+    refetchInterval: useIsFocused() && NEW_GROUPS_CHECK,
+  });
   const groups = useEventGroups(eventQuery, part);
   useRefetchOnFocus(eventQuery);
 
