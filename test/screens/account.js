@@ -36,6 +36,7 @@ const reachCard = async stage => {
 
 const openProfile = async ({ server, openPhone, language }) => {
   const member = await signUp(server, {
+    email: 'hana@genchi.test',
     nickname: language === 'ja' ? 'はな' : 'Hana',
     favouriteArtists: ARTISTS.slice(0, 2),
     language,
@@ -107,6 +108,7 @@ export const scenes = {
   rules: fromProfile('legal:titles.Rules', 'legal:ruleSections.basics'),
   contact: fromProfile('legal:titles.Contact', 'legal:contact.company'),
   terms: fromProfile('legal:titles.Terms', 'documents:clauses.Terms.0.0'),
+  privacy: fromProfile('legal:titles.Privacy', 'documents:clauses.Privacy.0.0'),
   'commerce-notice': fromProfile(
     'legal:titles.CommerceNotice',
     'documents:clauses.CommerceNotice.0.0',

@@ -2,18 +2,19 @@ import { DAY, MINUTE } from '@genchi/domain/time';
 import { removeMessage } from '../../server/features/chat/moderation.js';
 import { openChat } from '../journeys/support/chat.js';
 import { enter, formChat } from '../support/chat.js';
+import { fansIn } from './support/fans.js';
 
 const SCRIPTS = {
   ja: {
-    listing: { title: 'Blue Comet ドームツアー', venueName: '東京ベイドーム' },
-    names: ['あおい', 'みお', 'Ren', 'こはる'],
+    listing: { title: 'Blue Comet アリーナツアー', venueName: '湾岸アリーナ' },
+    fans: fansIn('ja').slice(0, 4),
     spotMe: [
       '白いトートバッグ',
       '黄色いキャップ',
       '青いツアータオル',
       '黒いリュックに缶バッジ',
     ],
-    meetSpot: '22ゲート前、時計の下',
+    meetSpot: '22番ゲート前の時計の下',
     lines: [
       'はじめまして！ひとり参戦は初めてなので心強いです',
       'よろしくお願いします！物販も並びますか？',
@@ -24,7 +25,7 @@ const SCRIPTS = {
   },
   en: {
     listing: { title: 'Blue Comet Dome Tour', venueName: 'Tokyo Bay Dome' },
-    names: ['Aoi', 'Mio', 'Ren', 'Koharu'],
+    fans: fansIn('en').slice(0, 4),
     spotMe: [
       'White tote bag',
       'Yellow cap',
@@ -47,9 +48,10 @@ const longest = (length, start = '') =>
 
 const LONGEST_SCRIPT = {
   listing: { title: longest(120), venueName: longest(80) },
-  names: ['Ａ', 'Ｂ', 'Ｃ', 'Ｄ', 'Ｅ', 'Ｆ'].map(letter =>
-    longest(20, letter),
-  ),
+  fans: fansIn('ja').map(fan => ({
+    ...fan,
+    nickname: longest(20, fan.nickname),
+  })),
   spotMe: Array(6).fill(longest(60)),
   meetSpot: longest(100),
   lines: [longest(1000), longest(1000), 'OK', 'W'.repeat(40), 'W'.repeat(40)],
@@ -60,10 +62,10 @@ const stageTheDay = async (
   { server, openPhone, language },
   script = SCRIPTS[language],
 ) => {
-  const { listing, names, spotMe, meetSpot, lines } = script;
+  const { listing, fans, spotMe, meetSpot, lines } = script;
   const { group, members } = await formChat(
     server,
-    names.map(nickname => ({ nickname, language })),
+    fans.map(fan => ({ ...fan, language })),
     listing,
   );
   const sockets = await Promise.all(
@@ -98,12 +100,8 @@ const stageMeetup = async (stage, script) => {
 };
 
 const stageNewGroup = async ({ server, openPhone, language }) => {
-  const { listing, names } = SCRIPTS[language];
-  const { group, members } = await formChat(
-    server,
-    names.slice(0, 2).map(nickname => ({ nickname, language })),
-    listing,
-  );
+  const { listing, fans } = SCRIPTS[language];
+  const { group, members } = await formChat(server, fans.slice(0, 2), listing);
   const phone = await openPhone({ member: members[0] });
   await openChat(phone);
   return { phone, group, members };

@@ -9,13 +9,14 @@ import { TEST_CARDS } from '../stand-ins/testCards.js';
 import { eveningIn, listEvent } from '../support/events.js';
 import { startGroup } from '../support/groups.js';
 import { signUp } from '../support/people.js';
+import { fansIn, gatherFans } from './support/fans.js';
 
 const WORDS = {
   ja: {
-    names: ['みお', 'はるき', 'すず'],
+    fans: fansIn('ja'),
     event: {
-      title: 'Blue Comet ドームツアー「流星群」',
-      venueName: '湾岸ドーム',
+      title: 'Blue Comet アリーナツアー',
+      venueName: '湾岸アリーナ',
     },
     festival: { title: '潮風ロックフェス', venueName: '海浜公園 特設ステージ' },
     plan: {
@@ -24,7 +25,7 @@ const WORDS = {
     },
   },
   en: {
-    names: ['Mio', 'Haruki', 'Suzu'],
+    fans: fansIn('en'),
     event: {
       title: 'Blue Comet Dome Tour: Meteor Shower',
       venueName: 'Bayside Dome',
@@ -40,8 +41,11 @@ const WORDS = {
 const longest = (field, words) =>
   words.repeat(TEXT_LIMITS[field].max).slice(0, TEXT_LIMITS[field].max);
 
-const atFullLength = ({ names, event, plan }) => ({
-  names: names.map(name => longest('nickname', name)),
+const atFullLength = ({ fans, event, plan }) => ({
+  fans: fans.map(fan => ({
+    ...fan,
+    nickname: longest('nickname', fan.nickname),
+  })),
   event: {
     title: longest('eventTitle', event.title),
     venueName: longest('venueName', event.venueName),
@@ -54,24 +58,30 @@ const atFullLength = ({ names, event, plan }) => ({
 
 /** A group of two, and a third member who has not joined. */
 const gather = async (server, words, { card, startsAt } = {}) => {
-  const [event, starter, second, visitor] = await Promise.all([
+  const [event, visitor] = await Promise.all([
     listEvent(server, { ...words.event, startsAt }),
-    ...words.names.map((nickname, at) =>
-      signUp(server, {
-        nickname,
-        avatarPreset: at,
-        card: at === 2 ? card : undefined,
-      }),
-    ),
+    signUp(server, { ...words.fans[2], card }),
   ]);
-  const group = await startGroup(starter, event, words.plan);
-  await second.must.post(`/groups/${group.id}/join`);
+  const {
+    group,
+    members: [starter],
+  } = await gatherFans(server, words.fans.slice(0, 2), event, words.plan);
   return { event, group, starter, visitor, link: linkTo(group) };
 };
 
 const showing = async (phone, key) => {
   await phone.text(phone.t(`groups:${key}`)).waitFor();
   return phone;
+};
+
+const openStartForm = async ({ server, openPhone, language, t }) => {
+  const { event, visitor } = await gather(server, WORDS[language]);
+  const phone = await openPhone({
+    member: visitor,
+    link: `genchi://events/${event.id}`,
+  });
+  await phone.button(t('events:startGroup')).click();
+  return showing(phone, 'start.similar');
 };
 
 export const scenes = {
@@ -96,13 +106,9 @@ export const scenes = {
     return showing(phone, 'leave.title');
   },
 
-  fee: async ({ server, openPhone, language, t }) => {
-    const { event, visitor } = await gather(server, WORDS[language]);
-    const phone = await openPhone({
-      member: visitor,
-      link: `genchi://events/${event.id}`,
-    });
-    await phone.button(t('events:startGroup')).click();
+  fee: async stage => {
+    const { language, t } = stage;
+    const phone = await openStartForm(stage);
     await phone
       .getByLabel(t('groups:start.meetSpot'))
       .fill(WORDS[language].plan.meetSpot);
@@ -128,14 +134,16 @@ export const scenes = {
     return showing(phone, 'celebration.title');
   },
 
-  start: async ({ server, openPhone, language, t }) => {
-    const { event, visitor } = await gather(server, WORDS[language]);
-    const phone = await openPhone({
-      member: visitor,
-      link: `genchi://events/${event.id}`,
-    });
-    await phone.button(t('events:startGroup')).click();
-    return showing(phone, 'start.similar');
+  start: openStartForm,
+
+  completed: async ({ server, openPhone, language }) => {
+    const { group, visitor, link } = await gather(server, WORDS[language]);
+    await visitor.must.post(`/groups/${group.id}/join`);
+    await server.moveClock(eveningIn(server, 7));
+    return showing(
+      await openPhone({ member: visitor, link }),
+      'detail.completed',
+    );
   },
 
   mine: async ({ server, openPhone, language }) => {

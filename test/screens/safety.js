@@ -4,6 +4,7 @@ import { listEvent } from '../support/events.js';
 import { startGroup } from '../support/groups.js';
 import { signUp, signUpOperator } from '../support/people.js';
 import { block, decide } from '../support/safety.js';
+import { fansIn } from './support/fans.js';
 
 const LONGEST_NICKNAME = '遠征大好きみなと＠ドーム全通したい会社員';
 const REASON = {
@@ -11,9 +12,10 @@ const REASON = {
   en: 'We found religious or business recruitment from your account. Recruiting of any kind is not allowed on Genchi.',
 };
 
-const memberCard = async ({ server, openPhone, t }) => {
+const memberCard = async ({ server, openPhone, language, t }) => {
+  const [viewer, other] = fansIn(language);
   const { group, members } = await formChat(server, [
-    { favouriteArtists: ['Blue Comet', '月曜日のネオン'] },
+    { ...viewer, favouriteArtists: ['Blue Comet', '月曜日のネオン'] },
     {
       nickname: LONGEST_NICKNAME,
       favouriteArtists: [
@@ -24,7 +26,7 @@ const memberCard = async ({ server, openPhone, t }) => {
         'The Midnight Paper Lantern Orchestra and Their Seaside Choir',
       ],
     },
-    {},
+    other,
   ]);
   const phone = await openPhone({
     member: members[0],

@@ -1,9 +1,9 @@
 import { TEXT_LIMITS } from '@genchi/domain/limits';
 import { eveningIn, listEvent } from '../support/events.js';
-import { formGroup } from '../support/groups.js';
 import { signUp } from '../support/people.js';
+import { fansIn, gatherFans } from './support/fans.js';
 
-const TOUR = 'Blue Comet Arena Tour「流星前夜」';
+const TOUR = 'Blue Comet アリーナツアー';
 const LONGEST_TITLE = '真夏の大感謝祭'.padEnd(
   TEXT_LIMITS.eventTitle.max,
   '・結成十周年記念',
@@ -12,13 +12,22 @@ const LONGEST_TITLE = '真夏の大感謝祭'.padEnd(
 const SHOWS = [
   [TOUR, 'Blue Comet', 'concert', '湾岸アリーナ'],
   [
-    '月灯りシスターズ 生誕祭カフェ',
+    '月灯りシスターズ 生誕祭',
     '月灯りシスターズ',
     'fan_activity',
     '原宿ルミカフェ',
   ],
   ['SEASIDE SONIC', 'Blue Hour Club', 'festival', '若洲海浜公園'],
 ];
+
+const NOTES = {
+  ja: '初参戦です。開演までお茶しませんか？',
+  en: 'First time seeing them. Coffee before the show?',
+};
+
+/** A group of the fans from one position up to another. */
+const gather = ({ server, language }, event, [from, to], plan) =>
+  gatherFans(server, fansIn(language).slice(from, to), event, plan);
 
 const openSearch = async ({ server, openPhone, language }, link) =>
   openPhone({
@@ -45,8 +54,8 @@ const listShows = server =>
 export const scenes = {
   home: async stage => {
     const [tour, cafe] = await listShows(stage.server);
-    await formGroup(stage.server, { event: tour, size: 2 });
-    await formGroup(stage.server, { event: cafe, size: 2, capacity: 4 });
+    await gather(stage, tour, [0, 2]);
+    await gather(stage, cafe, [2, 4], { capacity: 4 });
     const phone = await openSearch(stage);
     await phone
       .getByRole('heading', { name: stage.t('search:section.needOneMore') })
@@ -56,7 +65,7 @@ export const scenes = {
 
   results: async stage => {
     const [tour] = await listShows(stage.server);
-    await formGroup(stage.server, { event: tour, size: 1 });
+    await gather(stage, tour, [0, 1]);
     await listEvent(stage.server, {
       title: LONGEST_TITLE,
       category: 'entertainment',
@@ -96,8 +105,8 @@ export const scenes = {
 
   event: async stage => {
     const [event] = await listShows(stage.server);
-    await formGroup(stage.server, { event, size: 2 });
-    await formGroup(stage.server, { event, size: 3 });
+    await gather(stage, event, [0, 2], { note: NOTES[stage.language] });
+    await gather(stage, event, [2, 5]);
     const phone = await openSearch(stage, `genchi://events/${event.id}`);
     await phone.button(stage.t('events:startGroup')).waitFor();
     return phone;
