@@ -7,7 +7,7 @@ export const ACCOUNT_ERRORS = {
   invalid_code: {
     status: 400,
     en: 'That code is wrong or has expired. Check it, or ask for a new one.',
-    ja: 'コードが違うか、有効期限が切れています。確認するか、再送信してください。',
+    ja: '認証コードが違うか、期限切れです。確認するか、再送信してください。',
   },
   rules_not_agreed: {
     status: 400,
@@ -27,7 +27,7 @@ export const ACCOUNT_ERRORS = {
   underage: {
     status: 403,
     en: 'You must be 18 or older to use Genchi.',
-    ja: 'Genchiは18歳以上の方のみご利用いただけます。',
+    ja: '18歳未満の方はご利用いただけません。',
   },
   forbidden: {
     status: 403,

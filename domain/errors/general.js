@@ -64,6 +64,6 @@ export const GENERAL_ERRORS = {
   offline: { en: "You're offline.", ja: 'オフラインです。' },
   no_reply: {
     en: "We couldn't reach Genchi. Check your signal and try again.",
-    ja: '通信できませんでした。電波の良い場所でもう一度お試しください。',
+    ja: '通信できませんでした。電波の良い場所でお試しください。',
   },
 };

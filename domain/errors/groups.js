@@ -52,7 +52,7 @@ export const GROUP_ERRORS = {
   blocked: {
     status: 403,
     en: "You can't join a group with someone you have blocked.",
-    ja: 'ブロック中のユーザーがいるグループには参加できません。',
+    ja: 'ブロック中の相手がいるグループには参加できません。',
   },
   warning_unread: {
     status: 403,

@@ -2,7 +2,7 @@ export const PAYMENT_ERRORS = {
   card_declined: {
     status: 402,
     en: 'Card declined — update your card.',
-    ja: 'カードが承認されませんでした。カードを更新してください。',
+    ja: 'カードが承認されませんでした。カードを変更してください。',
   },
   card_required: {
     status: 402,

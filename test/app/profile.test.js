@@ -99,7 +99,7 @@ test('a chosen language reaches the server and outlasts a restart', async () => 
 
   await screen.unmountAsync();
   await renderApp({ world, language: 'en', replies: server.replies });
-  expect(await screen.findByRole('tab', { name: 'さがす' })).toBeSelected();
+  expect(await screen.findByRole('tab', { name: '探す' })).toBeSelected();
 });
 
 test.each([

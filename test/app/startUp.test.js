@@ -18,6 +18,16 @@ test('a stored session opens on Search', async () => {
   expect(await screen.findByRole('tab', { name: 'Search' })).toBeSelected();
 });
 
+test('with nothing saved, Search loads without waiting for the account', async () => {
+  const { server } = await renderApp({
+    world: createWorld({ token: 'token' }),
+    replies: { 'GET /me': () => new Promise(() => {}) },
+  });
+  await server.asked('GET /events');
+  await server.asked('GET /discovery');
+  expect(screen.queryByRole('tab', { name: 'Search' })).toBeNull();
+});
+
 test('a screen that fails to draw offers a way back', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   let broken = true;

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { ERRORS } from '@genchi/domain/errors';
 import { en } from '../../src/locales/en';
 import { ja } from '../../src/locales/ja';
+import { sentencePerLine } from '../../src/utils/lines';
 
 const ROOT = join(__dirname, '../..');
 const PLURAL = /_(one|other)$/;
@@ -102,6 +103,31 @@ test('every key is used', () => {
   expect(
     keys.filter(key => !patterns.some(pattern => pattern.test(key))),
   ).toEqual([]);
+});
+
+test('centred Japanese fits the narrowest phone line by line, so it never wraps in mid-word', () => {
+  const CENTRED =
+    /(empty|gone|crash|offline)\.(\w+\.)?message|slides.*text|celebration|noMatchHint|noGroupsHint|blocked\.how/;
+  const FULL_WIDTH_CHARACTERS = 18;
+  const widthOf = line =>
+    line.replace(/{{\w+}}/g, '000').replace(/[ -~]{1,2}/g, '字').length;
+  const lines = keys
+    .filter(key => CENTRED.test(key))
+    .map(key => japanese[key])
+    .concat(
+      [
+        'invalid_code',
+        'no_reply',
+        'not_found',
+        'unavailable',
+        'internal_error',
+      ].map(code => ERRORS[code].ja),
+    )
+    .flatMap(text => sentencePerLine(text).split('\n'));
+  expect(lines).toContain('通信できませんでした。');
+  expect(lines.filter(line => widthOf(line) > FULL_WIDTH_CHARACTERS)).toEqual(
+    [],
+  );
 });
 
 test('every error code that is raised is declared', () => {

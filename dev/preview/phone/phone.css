@@ -7,6 +7,9 @@ body,
   margin: 0;
   overflow: hidden;
 }
+body {
+  line-break: strict;
+}
 #phone {
   display: flex;
 }
@@ -14,6 +17,7 @@ body,
   scrollbar-width: none;
 }
 input,
-textarea {
+textarea,
+[aria-modal] div[tabindex]:not([role]) {
   outline: none;
 }

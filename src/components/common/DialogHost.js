@@ -32,11 +32,11 @@ export const DialogHost = () => {
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog}>
-          <Text role="heading" variant="heading" center>
+          <Text role="heading" variant="heading">
             {title}
           </Text>
           {message && (
-            <Text variant="small" color="secondary" center>
+            <Text variant="small" color="secondary">
               {message}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { sentencePerLine } from '../../utils/lines';
 import { Illustration } from '../art/Illustration';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export const EmptyState = ({
     )}
     {message && (
       <Text variant="small" color="secondary" center>
-        {message}
+        {sentencePerLine(message)}
       </Text>
     )}
     {action && <Button variant="secondary" style={styles.action} {...action} />}

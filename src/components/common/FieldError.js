@@ -1,4 +1,5 @@
 import { useWording } from '../../hooks/useWording';
+import { sentencePerLine } from '../../utils/lines';
 import { Text } from './Text';
 
 /** Words a react-hook-form error, whose message is the domain's `{ code, values }`. */
@@ -6,7 +7,11 @@ export const FieldError = ({ error, ...props }) => {
   const { errorText } = useWording();
   // A list field has an error for each entry at fault.
   const message = [error].flat().find(Boolean)?.message;
-  return message ? (
+  if (!message) {
+    return null;
+  }
+  const words = errorText(message.code ? message : { code: 'invalid_request' });
+  return (
     <Text
       role="alert"
       aria-live="polite"
@@ -14,7 +19,7 @@ export const FieldError = ({ error, ...props }) => {
       color="error"
       {...props}
     >
-      {errorText(message.code ? message : { code: 'invalid_request' })}
+      {props.center ? sentencePerLine(words) : words}
     </Text>
-  ) : null;
+  );
 };

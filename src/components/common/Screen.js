@@ -75,7 +75,13 @@ export const Screen = ({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {footer && <View style={[styles.footer, sides]}>{footer}</View>}
+        {footer && (
+          <View
+            style={[styles.footer, ground !== 'page' && styles.onTint, sides]}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -97,4 +103,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
+  onTint: { borderTopColor: colors.border },
 }));

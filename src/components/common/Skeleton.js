@@ -49,7 +49,9 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: SPACING.m,
     paddingHorizontal: SPACING.m,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.fill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
   },
   picture: {
     width: 48,

@@ -14,6 +14,7 @@ export const Text = ({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
       style={[
         TYPE[variant],
         { color: colors[color] },

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { makeStyles } from '../../hooks/useTheme';
 import { hideToast, useToastStore } from '../../store/useToastStore';
+import { sentencePerLine } from '../../utils/lines';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -36,7 +37,7 @@ export const ToastHost = () => {
         >
           <Icon name={toast.icon} color="page" />
           <Text variant="small" color="page" style={styles.text}>
-            {toast.text}
+            {sentencePerLine(toast.text)}
           </Text>
         </Animated.View>
       </View>

@@ -130,7 +130,7 @@ export const groups = {
     noTimes:
       "It's too late to start a group for this part: others need 2 hours to join.",
     meetSpot: 'Meeting spot',
-    spotExample: 'Gate 22, by the big clock',
+    spotExample: 'Gate 22, under the clock',
     spotHint: 'Only members see this.',
     capacity: 'Group size, including you',
     people: '{{size}} people',

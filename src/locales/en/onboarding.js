@@ -6,7 +6,7 @@ export const onboarding = {
     },
     gather: {
       title: 'Small groups of {{min}} to {{max}}',
-      text: 'Meet before, after or for the whole day. ¥{{fee}} per event, with no monthly fee.',
+      text: 'Meet before, after or for the whole event. ¥{{fee}} per event, with no monthly fee.',
     },
     meet: {
       title: 'Meet there, part there',

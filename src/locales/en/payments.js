@@ -2,7 +2,7 @@ export const payments = {
   card: {
     title: 'Card',
     none: 'No card yet',
-    inUse: 'Registered',
+    inUse: 'Saved',
     spoken: '{{brand}} card ending in {{last4}}',
     add: 'Add a card',
     replace: 'Replace card',

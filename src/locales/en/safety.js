@@ -61,7 +61,7 @@ export const safety = {
   sanction: { from: 'From the Genchi team · {{date}}' },
   warning: {
     title: 'You have received a warning',
-    seats: 'You keep your place in your current groups.',
+    seats: 'You keep your seat in your current groups.',
     joining: 'You can join new groups once you acknowledge this.',
     repeat: 'If it happens again, your account may be suspended.',
     acknowledge: 'I understand',

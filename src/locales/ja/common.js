@@ -11,14 +11,14 @@ export const common = {
   remove: '{{name}}を削除',
   offline: {
     banner: 'オフラインです。',
-    title: '接続がありません',
+    title: '通信できません',
     message: '電波が戻ると自動で読み込みます。',
   },
   failed: '読み込めませんでした',
   stale: '更新できませんでした。前回の内容を表示しています。',
   crash: {
     title: '問題が発生しました',
-    message: 'グループやお支払いへの影響はありません。',
+    message: 'グループやお支払いへの\n影響はありません。',
     restart: '最初の画面に戻る',
   },
   discard: {
@@ -28,7 +28,7 @@ export const common = {
     cancel: '入力を続ける',
   },
   tabs: {
-    Search: 'さがす',
+    Search: '探す',
     MyGroups: 'マイグループ',
     Profile: 'マイページ',
   },

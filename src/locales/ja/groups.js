@@ -29,8 +29,7 @@ export const groups = {
     note: '作成者からひとこと',
     reportNote: 'このひとことを通報',
     members: 'メンバー',
-    membersNote:
-      'メンバーをタップすると、プロフィールの確認や通報・ブロックができます。',
+    membersNote: '通報・ブロックはプロフィールから行えます。',
     starter: '作成者',
     you: 'あなた',
     terms: '参加費とキャンセル',
@@ -56,8 +55,8 @@ export const groups = {
     amount: '{{fee}}（税込）',
     charge: 'お支払いの時期',
     heldThenCharged:
-      '参加時にカードの利用枠を仮押さえし、3人集まった時点で請求します。仮押さえの期限が切れていた場合は、登録済みのカードに請求します。',
-    chargedAtOnce: 'グループの成立人数を満たすため、すぐに請求します。',
+      '参加時にカードの利用枠を仮押さえし、3人そろった時点で請求します。仮押さえの期限が切れていた場合は、登録済みのカードに請求します。',
+    chargedAtOnce: '人数がそろうため、参加と同時に請求します。',
     deadline: '成立期限',
     deadlineRule:
       '期限までに3人集まらなければ中止となり、参加費はかかりません。',
@@ -123,7 +122,7 @@ export const groups = {
     noTimes: '集合まで2時間以上必要なため、このタイミングでは作成できません。',
     meetSpot: '集合場所',
     spotExample: '例：22番ゲート前の時計の下',
-    spotHint: 'メンバーだけに表示されます。',
+    spotHint: 'メンバーにだけ表示されます。',
     capacity: '定員（あなたを含む）',
     people: '{{size}}人',
     note: 'ひとこと（任意）',
@@ -145,7 +144,7 @@ export const groups = {
       },
       past: {
         title: '過去のグループはありません',
-        message: '終了・中止したグループがここに表示されます。',
+        message: '終了・中止したグループが\nここに表示されます。',
       },
     },
   },

@@ -15,12 +15,12 @@ export const meetup = {
   report: { arrived: '着きました', late: '遅れます' },
   arrival: { arrived: '到着', late: '遅れます' },
   arrivalOpens:
-    '集合の{{hours}}時間前から、「着きました」「遅れます」をワンタップで知らせられます。',
+    '集合の{{hours}}時間前から、到着や遅刻を\nワンタップで知らせられます。',
   spotMe: {
     title: 'あなたの目印',
     help: '人混みでも見つけやすい服装や持ち物を書きましょう。メンバーにだけ表示されます。',
     label: '目印',
-    example: '例：黄色いキャップ、ツアータオル',
+    example: '例：黄色いキャップ',
     save: '保存する',
     add: '目印を登録する',
     edit: '自分の目印を編集',
@@ -30,7 +30,7 @@ export const meetup = {
     title: '集合場所を変更',
     help: '変更すると、チャットとメールでメンバー全員にお知らせします。',
     label: '集合場所',
-    example: '例：22ゲート前の時計の下',
+    example: '例：22番ゲート前の時計の下',
     save: '変更して知らせる',
   },
 };

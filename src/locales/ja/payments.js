@@ -16,7 +16,7 @@ export const payments = {
     steps: {
       hold: {
         title: '参加時に{{fee}}円を仮押さえ',
-        detail: '税込です。グループが不成立の場合、請求はありません。',
+        detail: '税込です。不成立なら請求はありません。',
       },
       charge: {
         title: '{{min}}人そろったらお支払い',
@@ -32,7 +32,7 @@ export const payments = {
     title: 'お支払い履歴',
     empty: {
       title: 'お支払いはまだありません',
-      message: '参加したグループの参加費が表示されます。',
+      message: 'グループに参加すると\n参加費がここに表示されます。',
     },
     standings: {
       authorized: {

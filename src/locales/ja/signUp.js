@@ -21,7 +21,7 @@ export const signUp = {
   },
   quit: {
     title: '会員登録をやめますか？',
-    message: 'ログアウトして、入力した内容をこの端末から削除します。',
+    message: 'ログアウトして、入力した内容をこの端末から消去します。',
     confirm: '登録をやめる',
     cancel: '登録を続ける',
   },

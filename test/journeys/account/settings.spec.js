@@ -24,7 +24,7 @@ test('switching language changes the app and the account, and outlasts a restart
     .toMatchObject({ language: 'ja' });
 
   await phone.reload();
-  await expect(phone.getByRole('tab', { name: 'さがす' })).toBeVisible();
+  await expect(phone.getByRole('tab', { name: '探す' })).toBeVisible();
 });
 
 test('a restart that cannot reach the server stays signed in', async ({

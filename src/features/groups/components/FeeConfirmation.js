@@ -35,7 +35,7 @@ const Order = ({ group: { event, part, meetAt } }) => {
         color="secondary"
       >{`${dateText(event.startsAt, 'fullDateTime')}\n${event.venueName}`}</Text>
       <Text variant="smallBold" color="accent">
-        {`${t(`part.${part}`)} · ${t('meetsAt', { time: dateText(meetAt, 'dateTime') })}`}
+        {`${t(`part.${part}`)}\n${t('meetsAt', { time: dateText(meetAt, 'dateTime') })}`}
       </Text>
     </Card>
   );

@@ -3,7 +3,7 @@ import { FEE_YEN } from '@genchi/domain/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '../../../components/common';
+import { Banner, Button, Text } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 import { useOnline } from '../../../hooks/useOnline';
@@ -23,11 +23,7 @@ export const JoinBar = ({ group }) => {
 
   return (
     <>
-      {code && (
-        <Text variant="small" color="secondary" center>
-          {errorText({ code })}
-        </Text>
-      )}
+      {code && <Banner text={errorText({ code })} />}
       <View style={styles.bar}>
         <View>
           <Text variant="caption" color="secondary">

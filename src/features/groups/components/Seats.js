@@ -66,5 +66,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
   },
   needed: { borderColor: colors.accent, backgroundColor: colors.blush },
-  words: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  words: { flexDirection: 'row', alignItems: 'baseline', gap: 10 },
 }));

@@ -41,7 +41,7 @@ export const NoticesScreen = () => {
   const notices = useNotices();
   const justRead = useReadOnSight(notices.data?.items);
   return (
-    <Screen header={<Header title={t('title')} />}>
+    <Screen ground="grouped" header={<Header title={t('title')} />}>
       <PagedList
         query={notices}
         renderItem={({ item }) => (

@@ -36,6 +36,9 @@ export const WelcomeCarousel = () => {
   return (
     <View style={styles.carousel}>
       <Carousel
+        // It measures itself once, so a new width needs a new carousel.
+        key={width}
+        defaultIndex={current}
         ref={carousel}
         data={SLIDES}
         loop={false}

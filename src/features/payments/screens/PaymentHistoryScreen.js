@@ -25,7 +25,7 @@ export const PaymentHistoryScreen = ({ navigation }) => {
       : undefined;
 
   return (
-    <Screen header={<Header title={t('history.title')} />}>
+    <Screen ground="grouped" header={<Header title={t('history.title')} />}>
       <PagedList
         query={payments}
         skeleton={<Skeleton height={140} />}

@@ -3,7 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Banner,
   Button,
   Header,
   QueryView,
@@ -21,6 +20,8 @@ import { endSession } from '../../../store/useSessionStore';
 import { showToast } from '../../../store/useToastStore';
 import { Points } from '../components/Points';
 import { SeatCard } from '../components/SeatCard';
+
+const NO_GROUPS = { 'deletion.noGroups': 'people-outline' };
 
 const POINTS = {
   'deletion.erased': 'person-remove-outline',
@@ -69,6 +70,7 @@ export const DeleteAccountScreen = () => {
   return (
     <Screen
       scroll
+      ground="grouped"
       header={<Header title={t('deletion.title')} />}
       footer={
         <Button
@@ -84,7 +86,7 @@ export const DeleteAccountScreen = () => {
       <QueryView query={query} skeleton={<Skeleton rows={1} />}>
         {({ seats }) =>
           seats.length === 0 ? (
-            <Banner tone="neutral" text={t('deletion.noGroups')} />
+            <Points icons={NO_GROUPS} />
           ) : (
             seats.map(seat => <SeatCard key={seat.groupId} seat={seat} />)
           )

@@ -25,6 +25,7 @@ export const WarningScreen = () => {
   return (
     <Screen
       scroll
+      ground="grouped"
       footer={
         <>
           <FieldError center error={{ message: acknowledge.error }} />

@@ -80,6 +80,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   banText: { flex: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  link: { justifyContent: 'center' },
+  link: { alignItems: 'center', justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 }));
