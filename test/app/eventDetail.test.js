@@ -6,6 +6,8 @@ import { tap } from './support/gestures';
 import { listedEvent } from './support/listedEvent';
 import { renderScreen } from './support/render';
 
+jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
+
 const openEvent = async (overrides, replies) => {
   const rendered = await renderScreen(EventDetailScreen, {
     params: { eventId: 'Night' },
@@ -57,7 +59,6 @@ test('a cancelled event says so and takes no group', async () => {
 });
 
 test('an event left open keeps up with the server', async () => {
-  jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
   const { server } = await openEvent();
   const route = 'GET /events/Night';
   server.replies[route] = { ...server.replies[route], title: 'Encore' };

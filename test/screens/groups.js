@@ -7,7 +7,7 @@ import {
 } from '../journeys/support/groups.js';
 import { TEST_CARDS } from '../stand-ins/testCards.js';
 import { eveningIn, listEvent } from '../support/events.js';
-import { startGroup } from '../support/groups.js';
+import { intentsOf, startGroup } from '../support/groups.js';
 import { signUp } from '../support/people.js';
 import { fansIn, gatherFans } from './support/fans.js';
 
@@ -135,6 +135,27 @@ export const scenes = {
   },
 
   start: openStartForm,
+
+  unpaid: async ({ server, openPhone, language }) => {
+    const { group, starter, visitor, link } = await gather(
+      server,
+      WORDS[language],
+    );
+    const [hold] = await intentsOf(server, starter);
+    await server.provider.failCapture(hold.id);
+    await visitor.must.post(`/groups/${group.id}/join`);
+    await server.drainJobs();
+    return showing(await openPhone({ member: starter, link }), 'unpaid.action');
+  },
+
+  cancelled: async ({ server, openPhone, language }) => {
+    const { group, starter, link } = await gather(server, WORDS[language]);
+    await server.moveClock(group.deadlineAt);
+    return showing(
+      await openPhone({ member: starter, link }),
+      'cancelled.too_few_members',
+    );
+  },
 
   completed: async ({ server, openPhone, language }) => {
     const { group, visitor, link } = await gather(server, WORDS[language]);

@@ -50,7 +50,7 @@ describe('joining', () => {
     for (const reply of [
       refuse('no_reply'),
       refuse('payment_unconfirmed'),
-      refuse('card_declined'),
+      refuse('group_full'),
       sampleGroup(seated('authorized')),
     ]) {
       expect(world.push.requestPermission).not.toHaveBeenCalled();

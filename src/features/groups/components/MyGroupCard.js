@@ -1,4 +1,4 @@
-import { japanDay } from '@genchi/domain/time';
+import { japanDay, MINUTE } from '@genchi/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,8 +11,8 @@ import {
   Text,
 } from '../../../components/common';
 import { SPACING } from '../../../constants/theme';
+import { useNow } from '../../../hooks/useNow';
 import { useWording } from '../../../hooks/useWording';
-import { serverNow } from '../../../store/useClockStore';
 import { EventSummaryRow } from '../../events/components/EventSummaryRow';
 import { GroupHeading } from './GroupHeading';
 import { Seats } from './Seats';
@@ -23,7 +23,7 @@ const ChatPreview = ({
 }) => {
   const { t } = useTranslation('groups');
   const { dateText } = useWording();
-  const isToday = japanDay(sentAt) === japanDay(serverNow());
+  const isToday = japanDay(sentAt) === japanDay(useNow(MINUTE));
   const label = t('mine.chat', { preview });
   return (
     <Tappable
