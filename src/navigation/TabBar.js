@@ -81,5 +81,13 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderBottomRightRadius: 3,
   },
   activeMarker: { backgroundColor: colors.decoration },
-  badge: { position: 'absolute', top: 4, left: '54%' },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    left: '54%',
+    minWidth: 24,
+    minHeight: 24,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
 }));

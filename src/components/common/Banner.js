@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { sentencePerLine } from '../../utils/lines';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -30,7 +31,7 @@ export const Banner = ({
     >
       <Icon name={icon} size={18} color={ink} />
       <Text variant="small" color={ink} style={styles.text}>
-        {text}
+        {sentencePerLine(text)}
       </Text>
       {action && (
         <Tappable onPress={() => action.onPress()} style={styles.action}>
