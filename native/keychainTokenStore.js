@@ -7,9 +7,13 @@ import {
 
 const service = 'jp.genchi.app.session';
 
-export const keychainTokenStore = {
+// An iPhone's keychain outlives the app and its storage does not, so a token counts only beside this mark.
+const MARK = 'signedIn';
+
+export const createKeychainTokenStore = storage => ({
   read: async () => {
-    const entry = await getGenericPassword({ service });
+    const entry =
+      (await storage.getItem(MARK)) && (await getGenericPassword({ service }));
     return entry ? entry.password : null;
   },
   write: async token => {
@@ -18,8 +22,12 @@ export const keychainTokenStore = {
       // Keeps the session out of backups and off the member's next phone.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
+    await storage.setItem(MARK, 'true');
   },
   clear: async () => {
-    await resetGenericPassword({ service });
+    await Promise.all([
+      storage.removeItem(MARK),
+      resetGenericPassword({ service }),
+    ]);
   },
-};
+});

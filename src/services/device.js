@@ -5,7 +5,8 @@ import { Linking } from 'react-native';
  *
  * @typedef {object} Device
  * @property {string} apiUrl
- * @property {object} storage An AsyncStorage instance.
+ * @property {object} storage AsyncStorage's getItem, setItem, removeItem, getAllKeys and removeMany.
+ *   Calls take effect in the order that they were made.
  * @property {TokenStore} tokenStore
  * @property {PhotoPicker} photoPicker
  * @property {CardSheet} cardSheet

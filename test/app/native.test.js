@@ -1,8 +1,10 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage/jest';
 import * as stripe from '@stripe/stripe-react-native';
 import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { keychainTokenStore } from '../../native/keychainTokenStore';
+import { createKeychainTokenStore } from '../../native/keychainTokenStore';
 import { libraryPhotoPicker } from '../../native/libraryPhotoPicker';
+import { inOrder } from '../../native/orderedStorage';
 import { stripeCardSheet } from '../../native/stripeCardSheet';
 
 // These libraries run only on a phone, so this checks our side of each against its documented results.
@@ -25,11 +27,35 @@ jest.mock('react-native-keychain', () => {
   };
 });
 
+const install = name => createKeychainTokenStore(createAsyncStorage(name));
+
 test('the keychain keeps the token until it is cleared', async () => {
-  await keychainTokenStore.write('token');
-  expect(await keychainTokenStore.read()).toBe('token');
-  await keychainTokenStore.clear();
-  expect(await keychainTokenStore.read()).toBeNull();
+  const tokenStore = install('only');
+  await tokenStore.write('token');
+  expect(await tokenStore.read()).toBe('token');
+  await tokenStore.clear();
+  expect(await tokenStore.read()).toBeNull();
+});
+
+test('a token left in the keychain by a deleted app does not sign in a new install', async () => {
+  await install('deleted').write('token');
+  expect(await install('new').read()).toBeNull();
+});
+
+test('a storage call waits for the one before it, and goes ahead if that fails', async () => {
+  let failWrite;
+  const write = new Promise((_, reject) => (failWrite = reject));
+  const removeMany = jest.fn(async () => 'removed');
+  const storage = inOrder({ setItem: () => write, removeMany });
+
+  const written = storage.setItem('draft', 'words');
+  const removed = storage.removeMany(['draft']);
+  await Promise.resolve();
+  expect(removeMany).not.toHaveBeenCalled();
+
+  failWrite(new Error('disk full'));
+  await expect(written).rejects.toThrow('disk full');
+  expect(await removed).toBe('removed');
 });
 
 test.each([
