@@ -1,4 +1,8 @@
-import { beginSession, endSession } from '../store/useSessionStore';
+import {
+  beginSession,
+  endSession,
+  forgetMember,
+} from '../store/useSessionStore';
 import { keepAccount } from './account';
 import { api, authorization } from './api';
 
@@ -7,6 +11,8 @@ export const requestCode = email => api.post('/auth/code', { email });
 /** `prepareSignUp` runs first if the address has no profile yet. */
 export const signIn = async ({ email, code }, prepareSignUp) => {
   const { token, user } = await api.post('/auth/verify', { email, code });
+  // A session whose token could not be read was never signed out, and may be someone else's.
+  await forgetMember();
   if (!user) {
     await prepareSignUp();
   }

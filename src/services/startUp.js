@@ -5,7 +5,11 @@ import { applyLanguage } from '../locales';
 import { restoreStores } from '../store/createStoredStore';
 import { receiveLink } from '../store/useLinkStore';
 import { usePreferencesStore } from '../store/usePreferencesStore';
-import { onSignOut, useSessionStore } from '../store/useSessionStore';
+import {
+  forgetMember,
+  onSignOut,
+  useSessionStore,
+} from '../store/useSessionStore';
 import { attachDevice, device } from './device';
 import { keepCacheIn } from './offlineCache';
 import { queryClient } from './queryClient';
@@ -25,6 +29,8 @@ const watchForeground = () => {
   const subscription = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
     followLanguage();
+    // iOS reports no change of network to an app in the background.
+    NetInfo.refresh();
   });
   return () => subscription.remove();
 };
@@ -37,8 +43,9 @@ const restore = async cacheRestored => {
     restoreStores(),
     cacheRestored,
   ]);
-  if (!token.value) {
-    queryClient.clear();
+  // Finishes a sign-out that was cut short. A token that failed to read may be back at the next start.
+  if (token.value === null) {
+    await Promise.allSettled([forgetMember()]);
   }
   receiveLink(link.value);
   useSessionStore.setState({ restored: true, token: token.value ?? null });

@@ -3,6 +3,13 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { device } from '../services/device';
 
+const keyOf = name => `state.${name}`;
+
+// Listed here because a feature's store may not have been loaded when the member signs out.
+const KEPT_AT_SIGN_OUT = ['preferences', 'signUp'].map(keyOf);
+
+const belongsToMember = key => !KEPT_AT_SIGN_OUT.includes(key);
+
 const stores = [];
 
 const jsonStorage = createJSONStorage(() => ({
@@ -25,7 +32,7 @@ export const createStoredStore = (options, initialState) => {
   const store = create(
     persist(initialState, {
       ...options,
-      name: `state.${options.name}`,
+      name: keyOf(options.name),
       storage,
       merge: (stored, state) => ({
         ...state,
@@ -42,6 +49,15 @@ export const createStoredStore = (options, initialState) => {
 
 export const restoreStores = () =>
   Promise.all(stores.map(store => store.persist.rehydrate()));
+
+/** Erases all that is stored for the member, whichever module wrote it. */
+export const eraseStoredData = async () => {
+  stores
+    .filter(store => belongsToMember(store.persist.getOptions().name))
+    .forEach(store => store.setState(store.getInitialState()));
+  const keys = await device.storage.getAllKeys();
+  await device.storage.removeMany(keys.filter(belongsToMember));
+};
 
 /** Whether a stored store has been read back yet. */
 export const useRestored = store =>

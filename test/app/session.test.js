@@ -69,7 +69,9 @@ test('signing out forgets the token and the cache, even if the server cannot be 
   expect(await findWelcome()).toBeOnTheScreen();
   expect(await world.tokenStore.read()).toBeNull();
   await waitFor(async () =>
-    expect(await world.storage.getItem('cache')).not.toContain(ME.email),
+    expect(await world.storage.getItem('cache')).toEqual(
+      expect.not.stringContaining(ME.email),
+    ),
   );
 });
 
