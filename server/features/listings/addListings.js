@@ -4,8 +4,8 @@ import { parseInput } from '@genchi/domain/fields';
 import { inTransaction } from '../../platform/database.js';
 import { fulfilListingRequest } from '../discovery/requests.js';
 import { auditListing } from './audit.js';
-import { insertEvents } from './createEvents.js';
 import { findListing } from './findListing.js';
+import { insertEvents } from './insertEvents.js';
 import { isListedNow, lockListings, separateListed } from './listingKeys.js';
 
 export const addListing = (

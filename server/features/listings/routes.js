@@ -15,11 +15,13 @@ import {
   text,
 } from '../../platform/schemas.js';
 import { countEventImpact } from '../groups/eventChanges.js';
+import { retryHeaders } from '../groups/schemas.js';
 import { searchListings } from '../search/searchEvents.js';
 import { addListing, copyListing } from './addListings.js';
 import { cancelListing, editListing } from './changeListing.js';
 import { findListing } from './findListing.js';
 import { importRoutes } from './import/routes.js';
+import { addListingOnce } from './retries.js';
 import { listingFields, listingSchema } from './schemas.js';
 
 const config = { access: 'operator' };
@@ -52,11 +54,15 @@ export const routes = (app, services) => {
       config,
       schema: {
         summary: 'List an event',
+        headers: retryHeaders,
         body: shape({ ...listingFields, requestId: id, unlessListed: boolean }),
         response: { 200: listingSchema },
       },
     },
-    ({ user, body }) => addListing(services, user.id, body),
+    ({ user, body, headers: { 'idempotency-key': clientKey } }) =>
+      clientKey
+        ? addListingOnce(services, user.id, body, clientKey)
+        : addListing(services, user.id, body),
   );
 
   app.post(

@@ -58,6 +58,27 @@ test('unlessListed refuses a repeat, until the first is cancelled', async () => 
   expect((await repeat()).status).toBe(200);
 });
 
+test("a repeated Idempotency-Key gives that operator's first event", async () => {
+  const listing = await listEvent(server, { title: 'Retried' });
+  const send = (sender, key, overrides) =>
+    sender.post(
+      '/operator/events',
+      { ...listing, ...overrides },
+      { 'idempotency-key': key },
+    );
+  expect((await send(operator, 'one', { title: '' })).code).toBe('required');
+
+  const [first, ...repeats] = await Promise.all(
+    [1, 2, 3].map(() => send(operator, 'one')),
+  );
+  expect(repeats.map(({ body }) => body)).toEqual([first.body, first.body]);
+  expect(await idsAt('/events?q=Retried')).toHaveLength(2);
+
+  await send(operator, 'two');
+  await send(await signUpOperator(server), 'one');
+  expect(await idsAt('/events?q=Retried')).toHaveLength(4);
+});
+
 test('an edit moves groups and search with it', async () => {
   const { event, group, members } = await formGroup(server, { size: 1 });
   await operator.must.patch(pathOf(event), {

@@ -1,11 +1,14 @@
+import { eventInput } from '@genchi/domain/events';
+import { parseInput } from '@genchi/domain/fields';
 import { foldText } from '@genchi/domain/fold';
 import { DAY, HOUR, japanDay } from '@genchi/domain/time';
 import fc from 'fast-check';
-import { createEvents } from '../../../server/features/listings/createEvents.js';
+import { insertEvents } from '../../../server/features/listings/insertEvents.js';
 import {
   searchEvents,
   searchListings,
 } from '../../../server/features/search/searchEvents.js';
+import { inTransaction } from '../../../server/platform/database.js';
 import { eveningIn, listEvent } from '../../support/events.js';
 import { signUpOperator } from '../../support/people.js';
 import { eventsFound, searchFor, titlesFound } from '../../support/search.js';
@@ -46,13 +49,15 @@ beforeAll(async () => {
     )
     .map(({ slot, hours, ...listing }) => {
       const start = eveningIn(server, 2).getTime() + slot * 5 * HOUR;
-      return {
+      return parseInput(eventInput, {
         ...listing,
         startsAt: new Date(start),
         endsAt: new Date(start + hours * HOUR),
-      };
+      });
     });
-  events = await createEvents(server.services, operator.id, listings);
+  events = await inTransaction(server.services, tx =>
+    insertEvents(tx, operator.id, listings),
+  );
   events.sort((a, b) => a.startsAt - b.startsAt || (a.id < b.id ? -1 : 1));
 });
 

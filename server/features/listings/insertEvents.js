@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { eventInput } from '@genchi/domain/events';
-import { parseInput } from '@genchi/domain/fields';
-import { inTransaction } from '../../platform/database.js';
 import { announceListings } from '../discovery/announcements.js';
 import { indexEvents } from '../search/indexing.js';
 import { rememberKeys } from './listingKeys.js';
@@ -30,12 +27,3 @@ export const insertEvents = async (tx, operatorId, listings) => {
   await announceListings(tx, eventIds);
   return events;
 };
-
-export const createEvents = (services, operatorId, inputs) =>
-  inTransaction(services, tx =>
-    insertEvents(
-      tx,
-      operatorId,
-      inputs.map(input => parseInput(eventInput, input)),
-    ),
-  );
