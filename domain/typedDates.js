@@ -7,7 +7,7 @@ const COMPACT_DAY = /^(\d{4})(\d{2})(\d{2})$/;
 
 const CLOCK =
   /^(\d{1,2})(?::([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?)?(?:([ap])\.?m\.?)?$/;
-const HOURS_IN_TWO_DAYS = 48;
+const HOURS_IN_DAY = 24;
 
 /** A year-first day as people type it, as YYYY-MM-DD, or null if it is no such day. */
 export const parseTypedDay = typed => {
@@ -24,19 +24,21 @@ const inClockNotation = typed =>
   toPlainWidth(typed)
     .toLowerCase()
     .replace(/\s/g, '')
+    .replace(/^(\d\d?)(\d\d)$/, '$1:$2')
     .replace('時半', '時30分')
     .replace(
       /時(?:(\d\d?)分?)?$/,
       (_, minutes = '') => `:${minutes.padStart(2, '0')}`,
     )
+    .replace(/^翌日?(\d\d?)(?=:)/, (_, hours) => Number(hours) + HOURS_IN_DAY)
     .replace(/^午前(.+)/, '$1am')
     .replace(/^午後(.+)/, '$1pm');
 
-/** Milliseconds since midnight for 18:00, 18時半, 6 pm and the like, or null. 25:00 is 1 a.m. next day. */
+/** Milliseconds since midnight for 18:00, 1800, 18時半, 6 pm and the like, or null. 25:00 is 1 a.m. next day. */
 export const parseTypedClock = typed => {
   const [, hours, minutes, seconds = 0, half] =
     inClockNotation(typed).match(CLOCK) ?? [];
-  if (half ? hours > 12 : !minutes || hours >= HOURS_IN_TWO_DAYS) {
+  if (half ? hours > 12 : !minutes || hours >= 2 * HOURS_IN_DAY) {
     return null;
   }
   const hourOfDay = half ? (hours % 12) + (half === 'p' ? 12 : 0) : hours;

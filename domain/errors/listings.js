@@ -99,6 +99,11 @@ export const LISTING_ERRORS = {
     en: 'The spreadsheet turned this text into a date. Format the cell as text and type it again.',
     ja: '文字が日付に変換されています。セルの書式を「文字列」にして入力し直してください。',
   },
+  formula_error: {
+    status: 400,
+    en: "This cell shows a formula's error. Correct the formula or type the value.",
+    ja: '数式がエラーになっています。数式を修正するか、値を直接入力してください。',
+  },
   unknown_category: {
     status: 400,
     en: 'Use concert, festival, fan activity or entertainment.',

@@ -103,6 +103,7 @@ test("one bad row stops them all, named in the operator's language", async () =>
     {
       row: 5,
       column: 'area',
+      header: 'area',
       value: 'Atlantis',
       code: 'unknown_area',
       message: expect.stringContaining('都道府県'),
@@ -153,6 +154,24 @@ describe('workbooks', () => {
     const [event] = (await upload(file, XLSX)).body.items;
     expect(event.title).toBe('Day 2');
     expect(formatInJapan(event.endsAt, 'time', 'en')).toBe('1:00');
+  });
+
+  test("a formula's error is a row error, unless its column is ignored", async () => {
+    const [header, row] = tour('Broken link');
+    const file = await workbookWith(
+      [
+        [...header, 'memo'],
+        [...row, 'Sold out'],
+      ],
+      xml =>
+        xml.replace(
+          /<c r="([BI]2)".*?<\/c>/g,
+          '<c r="$1" t="e"><f>#REF!A1</f><v>#REF!</v></c>',
+        ),
+    );
+    expect((await upload(file, XLSX)).body.errors).toMatchObject([
+      { row: 2, column: 'artists', value: '#REF!', code: 'formula_error' },
+    ]);
   });
 
   test('a date cell with no time is refused, and a midnight show is not', async () => {

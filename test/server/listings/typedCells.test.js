@@ -34,6 +34,7 @@ test.each([
     'a BOM, a title and empty rows',
     `\uFEFFSummer\r\n\r\n${HEADER}\r\n,,,\r\n${ROW}\r\n\r\n`,
   ],
+  ['ruled lines', `${HEADER}\n---,---\n${ROW}\n======`],
   ['semicolons', `${HEADER.join(';')}\n${ROW.join(';')}`],
   [
     'columns reversed, in capitals',
@@ -65,6 +66,9 @@ test.each([
     '2027-08-08T18:00:00+09:00',
     '2027-08-08T09:00:00.000Z',
     'Sunday, August 8, 2027 6:00 PM',
+    '08.08.2027 18:00',
+    '46607.75',
+    '2027/8/8(日)開演18:00〜',
   ].map(cell => ['starts_at', cell]),
 ])('%s may be written %s', async (column, cell) => {
   expect(await readWith(column, cell)).toMatchObject({
@@ -76,6 +80,8 @@ test.each([
 test.each([
   ['ends_at', '25:00', { endsAt: ONE_AT_NIGHT }],
   ['ends_at', '2027/8/8 25:00', { endsAt: ONE_AT_NIGHT }],
+  ['artists', '#ババババンビ', { artistNames: ['#ババババンビ'] }],
+  ['ends_at', '翌1:00頃 終演（予定）', { endsAt: ONE_AT_NIGHT }],
   ['area', '京都', { area: 'kyoto' }],
   ['artists', 'ゆず、嵐，AC/DC', { artistNames: ['ゆず', '嵐', 'AC/DC'] }],
   [
@@ -94,11 +100,17 @@ test.each([
   ['starts_at', '8月9日 18:00', 'ambiguous_date'],
   ['starts_at', '2027/2/30 18:00', 'invalid_date'],
   ['starts_at', '2026年8月8日(日) 18:00', 'wrong_weekday'],
-  ['starts_at', '46607.75', 'date_as_number'],
+  ['starts_at', '46607', 'missing_time'],
+  ['starts_at', '13/14/2027 18:00', 'invalid_date'],
+  ['ends_at', '0.30', 'date_as_number'],
+  ['artists', '#REF!', 'formula_error'],
+  ['keywords', '#N/A', 'formula_error'],
   ['starts_at', '2027/8/8', 'missing_time'],
   ['starts_at', '18:00', 'missing_day'],
   ['starts_at', '2027/8/8 18:60', 'invalid_time'],
   ['starts_at', '2027/8/8 10:00-12:00', 'invalid_time'],
+  ['starts_at', '2027/8/8 開場17:00 開演18:00', 'invalid_date'],
+  ['starts_at', '2027/8/8 18:00〜21:00', 'invalid_time'],
   ['ends_at', '1:00', 'ends_before_start'],
   ['ends_at', '2027/8/10 21:00', 'event_too_long'],
   ['ends_at', '', 'required'],
@@ -120,6 +132,38 @@ test.each([
   ['extra_cells', `${HEADER}\n${ROW}one,two`],
 ])('the shape of a table can give %s', async (code, text) => {
   expect((await read(text)).errors).toMatchObject([{ code }]);
+});
+
+describe('a date with its year last', () => {
+  const readDays = days =>
+    read(
+      asCsv([
+        HEADER,
+        ...days.map(day => ROW.with(5, `${day} 18:00`).with(6, '21:00')),
+      ]),
+    );
+
+  test.each([
+    ['3/9/2027', '14/8/2027'],
+    ['9/3/2027', '8/14/2027'],
+  ])('%s is 3 September in a file that has %s', async (...days) => {
+    expect((await readDays(days)).listings).toMatchObject([
+      { startsAt: new Date('2027-09-03T18:00+09:00') },
+      { startsAt: new Date('2027-08-14T18:00+09:00') },
+    ]);
+  });
+
+  test('is ambiguous in a file that has both orders', async () => {
+    const { errors } = await readDays(['3/9/2027', '14/8/2027', '8/15/2027']);
+    expect(errors).toMatchObject([{ row: 2, code: 'ambiguous_date' }]);
+  });
+});
+
+test("a bad day is blamed once, under the file's own header", async () => {
+  const { errors } = await read(
+    '日程,開演,終演,公演名,出演,ジャンル,会場名,都道府県\n8/8,18:00,21時,Tour,Luna,ライブ,Hall,東京都',
+  );
+  expect(errors).toMatchObject([{ column: 'date', header: '日程' }]);
 });
 
 test('a row that happens to use header words is still a listing', async () => {

@@ -39,7 +39,7 @@ export const readHeader = cells => {
   return {
     positions,
     faults,
-    width: cells.length,
+    names: cells,
     ignored: cells.filter((cell, at) => cell && !columns[at]).map(String),
   };
 };

@@ -5,12 +5,15 @@ import { foldText } from '@genchi/domain/fold';
 import { areaName, AREAS } from '@genchi/domain/prefectures';
 import { HOUR } from '@genchi/domain/time';
 import { ValidationError } from 'yup';
-import { readDayCell, readInstantCell } from './dateCells.js';
+import { findDayOrder, readDayCell, readInstantCell } from './dateCells.js';
 import { DateCell } from './workbook.js';
 
 const LONGEST_CELL = 8000;
 const QUOTED_LENGTH = 80;
 const LONGEST_SHOW_FROM_MIDNIGHT = 8 * HOUR;
+const FORMULA_ERROR =
+  /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|スピル|CALC|ERROR)!)$/;
+const DATE_COLUMNS = ['date', 'starts_at', 'ends_at'];
 
 const OTHER_CATEGORY_NAMES = {
   concert: ['コンサート', 'ライヴ', 'live', 'concerts'],
@@ -63,7 +66,7 @@ const readList = text =>
 const quote = text => text.slice(0, QUOTED_LENGTH).toWellFormed();
 
 // Reads cells by column. Each column keeps its first fault, which is the one that names the cause.
-const cellReader = (cells, positions) => {
+const cellReader = (cells, { positions, names }) => {
   const faults = new Map();
   const textOf = column => String(cells[positions[column]] ?? '').trim();
 
@@ -72,6 +75,7 @@ const cellReader = (cells, positions) => {
       const value = quote(textOf(column));
       faults.set(column, {
         column,
+        header: names[positions[column]],
         code: value ? code : 'required',
         values,
         value,
@@ -84,6 +88,9 @@ const cellReader = (cells, positions) => {
     try {
       if (text.length > LONGEST_CELL) {
         throw new Refusal('too_long', { values: { max: LONGEST_CELL } });
+      }
+      if (FORMULA_ERROR.test(text)) {
+        throw new Refusal('formula_error');
       }
       return text ? parse(text) : undefined;
     } catch (error) {
@@ -102,24 +109,26 @@ const cellReader = (cells, positions) => {
   return { read, readText, blame, faults };
 };
 
-const readFields = ({ read, readText }) => {
-  const dateColumn = read('date', readDayCell);
-  const day = read('starts_at', readDayCell) ?? dateColumn;
+const readFields = ({ read, readText }, dayOrder) => {
+  const readDay = text => readDayCell(text, dayOrder);
+  const dateColumn = read('date', readDay);
+  const day = read('starts_at', readDay) ?? dateColumn;
+  const readInstant = text => readInstantCell(text, day, dayOrder);
   return {
     title: readText('title'),
     artistNames: readText('artists', readList),
     category: read('category', readCategory),
     venueName: readText('venue'),
     area: read('area', readArea),
-    startsAt: read('starts_at', text => readInstantCell(text, day)),
-    endsAt: read('ends_at', text => readInstantCell(text, day)),
+    startsAt: read('starts_at', readInstant),
+    endsAt: read('ends_at', readInstant),
     keywords: readText('keywords', readList),
   };
 };
 
-const validate = reader => {
+const validate = (reader, dayOrder) => {
   try {
-    return eventInput.validateSync(readFields(reader), {
+    return eventInput.validateSync(readFields(reader, dayOrder), {
       abortEarly: false,
       disableStackTrace: true,
     });
@@ -140,9 +149,17 @@ const lacksStartTime = (startCell, { startsAt, endsAt }) =>
   startCell.isMidnight &&
   endsAt - startsAt > LONGEST_SHOW_FROM_MIDNIGHT;
 
+export const dayOrderOf = rows =>
+  findDayOrder(
+    rows.flatMap(({ cells, header }) =>
+      DATE_COLUMNS.map(column => String(cells[header.positions[column]] ?? '')),
+    ),
+  );
+
 /** One row's `listing` if it is sound, and otherwise its `faults` from left to right. */
-export const readListingRow = (cells, { positions, width }) => {
-  if (cells.slice(width).some(cell => cell.trim())) {
+export const readListingRow = ({ cells, header }, dayOrder) => {
+  const { positions, names } = header;
+  if (cells.slice(names.length).some(cell => cell.trim())) {
     return { faults: [{ column: null, code: 'extra_cells' }] };
   }
   const filled = cells.filter(cell => String(cell).trim());
@@ -153,15 +170,19 @@ export const readListingRow = (cells, { positions, width }) => {
       ],
     };
   }
-  const reader = cellReader(cells, positions);
-  const listing = validate(reader);
+  const reader = cellReader(cells, header);
+  const listing = validate(reader, dayOrder);
   if (listing && lacksStartTime(cells[positions.starts_at], listing)) {
     reader.blame('starts_at', { code: 'missing_time' });
   }
-  // An end takes its day from the start, so the start's fault is the one to correct.
+  // A time takes its day from the column before it, so that column's fault is the one to correct.
+  const firstFaultyDate = DATE_COLUMNS.find(column =>
+    reader.faults.has(column),
+  );
   const faults = [...reader.faults.values()]
     .filter(
-      ({ column, code }) => column !== 'ends_at' || code !== 'missing_day',
+      ({ column, code }) =>
+        code !== 'missing_day' || column === firstFaultyDate,
     )
     .sort((a, b) => positions[a.column] - positions[b.column]);
   return faults.length === 0 ? { listing, faults } : { faults };

@@ -1,17 +1,18 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Refusal } from '@genchi/domain/errors';
 import { IMPORT_LIMITS } from '@genchi/domain/eventImport';
-import { cleanText } from '@genchi/domain/text';
 import { readDelimited } from './delimited.js';
 import { HEADER_SEARCH_ROWS, isHeader, readHeader } from './header.js';
-import { readListingRow } from './listingRow.js';
+import { dayOrderOf, readListingRow } from './listingRow.js';
 import { readWorkbook } from './workbook.js';
 
 const WORKBOOK_NAME = /\.(xls.?|ods|numbers)$/i;
 const ZIP_SIGNATURE = '504b0304';
 const ROWS_PER_TURN = 50;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-const isFilled = cells => cells.some(cell => cell && cleanText(String(cell)));
+// A ruled line, such as ------, counts as an empty row.
+const isFilled = cells => cells.some(cell => LETTER_OR_DIGIT.test(cell));
 
 const filledRowsFromHeader = ({ name, rows }) => {
   const headerAt = rows.slice(0, HEADER_SEARCH_ROWS).findIndex(isHeader);
@@ -64,8 +65,9 @@ export const readListings = async ({ filename, bytes }, encoding) => {
   const listings = [];
   const errors = headers.flatMap(placed);
   const readable = entries.filter(({ header }) => header.faults.length === 0);
-  for (const [at, { place, cells, header }] of readable.entries()) {
-    const { listing, faults } = readListingRow(cells, header);
+  const dayOrder = dayOrderOf(readable);
+  for (const [at, { place, ...row }] of readable.entries()) {
+    const { listing, faults } = readListingRow(row, dayOrder);
     errors.push(...placed({ place, faults }));
     if (listing) {
       listings.push({ ...place, ...listing });

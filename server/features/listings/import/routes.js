@@ -35,6 +35,7 @@ const outcome = {
     shape({
       ...place,
       column: nullable(text),
+      header: text,
       value: text,
       code: text,
       message: text,

@@ -43,7 +43,8 @@ export const ErrorTable = ({ errors }) => {
   const columns = [
     {
       header: t('column.column'),
-      cell: ({ column }) => column && columnHeader(column, i18n.language),
+      cell: ({ header, column }) =>
+        header ?? (column && columnHeader(column, i18n.language)),
       fit: true,
     },
     { header: t('column.value'), cell: ({ value }) => value || '—' },
