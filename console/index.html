@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="/src/assets/logo.svg" />
+    <link rel="icon" href="/src/assets/logo.png" />
   </head>
   <body>
     <div id="root"></div>

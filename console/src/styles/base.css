@@ -11,7 +11,6 @@ body {
 }
 h1,
 h2,
-h3,
 p,
 dl,
 dd,
@@ -26,9 +25,6 @@ h1 {
 }
 h2 {
   font-size: var(--size-heading);
-}
-h3 {
-  font-size: var(--size-body);
 }
 a {
   color: var(--accent);
@@ -121,11 +117,4 @@ kbd {
 }
 .multiline {
   white-space: pre-wrap;
-}
-.visually-hidden {
-  position: absolute;
-  width: 1px;
-  height: 1px;
-  overflow: hidden;
-  clip-path: inset(50%);
 }

@@ -58,9 +58,6 @@ dialog {
   box-shadow: var(--shadow-raised);
   color: inherit;
   white-space: normal;
-  &.wide {
-    width: 760px;
-  }
   &::backdrop {
     background: var(--scrim);
   }

@@ -71,6 +71,10 @@
   svg {
     font-size: 20px;
   }
+  .badge {
+    margin-left: auto;
+    padding-inline: var(--s);
+  }
 }
 
 .signed-in {

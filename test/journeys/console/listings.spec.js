@@ -33,7 +33,7 @@ test('an operator lists, edits, cancels and copies an all-nighter', async ({
 
   await press(page, 'Home');
   await press(page, 'Keep editing');
-  await fill(page, { Ends: '25:00' });
+  await fill(page, { Ends: '2500' });
   await press(page, 'List event');
   await expectToast(page, 'Event listed');
   const [event] = (await operator.must.get('/operator/events')).items;
@@ -47,9 +47,17 @@ test('an operator lists, edits, cancels and copies an all-nighter', async ({
   await fill(page, { Venue: 'Castle Hall' });
   const { members } = await formGroup(server, { event });
   await press(page, 'Save');
-  await expect(page.getByRole('dialog')).toContainText(/Groups 1.*Fees paid 3/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Harbour Arena.*Castle Hall.*Groups 1.*Fees paid 3/,
+  );
   await press(page, 'Save changes');
-  await expect(page.getByText('Castle Hall')).toBeVisible();
+
+  await press(page, 'Edit');
+  await fill(page, { 'Search keywords': 'ないぱれ' });
+  await press(page, 'Save');
+  await expect(page.getByRole('region', { name: 'Listing' })).toContainText(
+    /Castle Hall.*ないぱれ/,
+  );
 
   await press(page, 'Cancel this event');
   await expect(page.getByRole('dialog')).toContainText('Members 3');

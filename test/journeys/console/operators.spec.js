@@ -67,6 +67,26 @@ test('a fee is refunded by hand, and markup stays text all the way', async ({
   await expect(page.locator('main img, main i')).toHaveCount(0);
 });
 
+test('aliases survive a stray Escape, and are saved', async ({
+  server,
+  openConsole,
+}) => {
+  const [operator, event] = await Promise.all([
+    signUpOperator(server),
+    listEvent(server),
+  ]);
+  const page = await openConsole({ operator, path: '/artists' });
+  await press(page, 'Edit aliases');
+  await page.keyboard.insertText('ブルコメ');
+  await page.keyboard.press('Enter');
+  await page.keyboard.press('Escape');
+  await press(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await operator.must.get('/events?q=ぶるこめ')).items).toMatchObject([
+    { id: event.id },
+  ]);
+});
+
 test('the Enter that confirms Japanese input submits nothing', async ({
   server,
   openConsole,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import logo from '../../assets/logo.svg';
+import logo from '../../assets/logo.png';
 
 export const Brand = () => {
   const { t } = useTranslation();

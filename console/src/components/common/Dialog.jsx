@@ -1,7 +1,7 @@
 import { useId, useLayoutEffect, useRef } from 'react';
 
 /** Open for as long as it is rendered. Escape calls `onClose`, unless `keepOpen` guards typed text. */
-export const Dialog = ({ title, wide, keepOpen, onClose, children }) => {
+export const Dialog = ({ title, keepOpen, onClose, children }) => {
   const titleId = useId();
   const element = useRef(null);
 
@@ -15,7 +15,6 @@ export const Dialog = ({ title, wide, keepOpen, onClose, children }) => {
   return (
     <dialog
       ref={element}
-      className={wide ? 'wide' : undefined}
       aria-labelledby={titleId}
       onCancel={event =>
         keepOpen && event.cancelable ? event.preventDefault() : onClose()

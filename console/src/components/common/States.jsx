@@ -28,7 +28,7 @@ export const LoadingState = () => {
   );
 };
 
-export const ErrorState = ({ error, onRetry }) => {
+const ErrorState = ({ error, onRetry }) => {
   const { t } = useTranslation();
   const format = useFormat();
   return (

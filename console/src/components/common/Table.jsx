@@ -46,6 +46,16 @@ export const ShowMore = props => {
   );
 };
 
+/** Ends a `usePagedList` list that has more to show. */
+export const NextPage = ({ query, small }) =>
+  query.hasNextPage && (
+    <ShowMore
+      small={small}
+      busy={query.isFetchingNextPage}
+      onClick={() => query.fetchNextPage()}
+    />
+  );
+
 /** A table over a `usePagedList` query, with its loading, error and `empty` states. */
 export const PagedTable = ({ query, empty, ...table }) => {
   const format = useFormat();
@@ -57,12 +67,7 @@ export const PagedTable = ({ query, empty, ...table }) => {
           {query.isError && (
             <Banner tone="error">{format.error(query.error)}</Banner>
           )}
-          {query.hasNextPage && (
-            <ShowMore
-              busy={query.isFetchingNextPage}
-              onClick={() => query.fetchNextPage()}
-            />
-          )}
+          <NextPage query={query} />
         </div>
       )}
     </Loaded>

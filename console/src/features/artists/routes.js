@@ -1,3 +1,3 @@
-import { ArtistsPage } from './ArtistsPage.jsx';
+import { ArtistsPage } from './pages/ArtistsPage.jsx';
 
 export const routes = [{ path: 'artists', Component: ArtistsPage }];

@@ -59,3 +59,6 @@ export const changesTo = (event, listing) => {
     ),
   );
 };
+
+export const movesGroups = changes =>
+  ['startsAt', 'endsAt', 'venueName', 'area'].some(field => field in changes);

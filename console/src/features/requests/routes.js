@@ -1,3 +1,3 @@
-import { RequestsPage } from './RequestsPage.jsx';
+import { RequestsPage } from './pages/RequestsPage.jsx';
 
 export const routes = [{ path: 'requests', Component: RequestsPage }];

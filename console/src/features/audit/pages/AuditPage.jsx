@@ -11,6 +11,9 @@ import { useFormat } from '../../../hooks/useFormat.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { fetchAuditLog } from '../../../services/audit.js';
 
+// Reads outnumber changes, so they recede.
+const READING = /^(read|list|look_up)_/;
+
 const Subject = ({
   entry: { subjectType, subjectId, subjectName, details },
 }) => {
@@ -50,7 +53,9 @@ const columnsIn = (t, format) => [
     header: t('column.action'),
     cell: ({ action, details }) => (
       <>
-        {t(`action.${action}`, { count: details.count })}
+        <p className={READING.test(action) ? 'caption' : undefined}>
+          {t(`action.${action}`, { count: details.count })}
+        </p>
         <p className="caption multiline">{details.note}</p>
       </>
     ),

@@ -31,7 +31,7 @@ export default {
     status: 'Status',
   },
   hint: {
-    artists: 'Press Enter after each name, or paste a list.',
+    artists: 'Press Enter after each name, or paste one name a line.',
     day: 'One listing for each day.',
     start: 'Japan time, like 18:00.',
     end: '25:00 is 1 a.m. the next day.',
@@ -53,9 +53,12 @@ export default {
   edit: {
     open: 'Edit',
     title: 'Edit event',
+    harmless: 'Only a change of time or place affects groups and fees.',
+    before: 'From',
+    after: 'To',
     question: 'Change an event that has groups?',
     effect:
-      'If the time or venue changes, meeting times and deadlines move with it and members are told. After a change of day or venue, they may leave with a refund.',
+      'Members are told, and meeting times and deadlines move with the event. After a change of day or venue, they may leave with a refund.',
     confirm: 'Save changes',
     done: 'Changes saved',
   },

@@ -1,5 +1,3 @@
-import { MINUTE } from '@genchi/domain/time';
-import { useQuery } from '@tanstack/react-query';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,7 +13,7 @@ import { Card } from '../../../components/common/Card.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { Loaded, LoadingState } from '../../../components/common/States.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
-import { fetchOverview } from '../../../services/overview.js';
+import { useOverview } from '../../../hooks/useOverview.js';
 
 // The chart library is a third of the console, and only this page needs it.
 const GroupsChart = lazy(() => import('../components/GroupsChart.jsx'));
@@ -81,12 +79,7 @@ const WaitingWork = ({ overview }) => {
 
 export const HomePage = () => {
   const { t } = useTranslation('home');
-  const query = useQuery({
-    queryKey: ['overview'],
-    queryFn: fetchOverview,
-    refetchInterval: MINUTE,
-    refetchOnWindowFocus: true,
-  });
+  const query = useOverview();
   return (
     <Page
       title={t('nav.home')}

@@ -9,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card.jsx';
 import { TextField } from '../../../components/common/Fields.jsx';
 import { Form, FormActions } from '../../../components/common/Form.jsx';
+import { UnsavedGuard } from '../../../components/common/UnsavedGuard.jsx';
 import { removeAvatar, sendDecision } from '../../../services/patrol.js';
+import { showToast } from '../../../store/useToastStore.js';
 import { isComposing } from '../../../utils/keyboard.js';
 import { reportDone } from '../../../utils/reportDone.js';
 import { ActionChoice } from './ActionChoice.jsx';
@@ -28,7 +30,7 @@ const submitOnCommandEnter = event => {
 };
 
 /** Beside a case, it takes the `reports` on show and closes them. Without them it closes none. */
-export const ActionPanel = ({ member, reports, onDecided }) => {
+export const ActionPanel = ({ member, reports, onClosed, onSkip }) => {
   const { t } = useTranslation('queue');
   const form = useForm({
     resolver: yupResolver(decisionInput),
@@ -39,16 +41,17 @@ export const ActionPanel = ({ member, reports, onDecided }) => {
     sanction: member.sanction?.action,
     hasOpenCase: isJudging,
   });
-  const chosen = useWatch({ control: form.control, name: 'action' });
+  const { action: chosen, note } = useWatch({ control: form.control });
   const action = actions.find(each => each === chosen);
 
   const template = t(`template.${reports?.[0]?.reason ?? 'other'}`, {
     lng: member.language,
   });
+  const hasOwnWords = !['', template].includes(note);
   const choose = next => {
     form.setValue('action', next);
     form.clearErrors();
-    if (['', template].includes(form.getValues('note'))) {
+    if (!hasOwnWords) {
       form.setValue('note', SANCTIONS.includes(next) ? template : '');
     }
   };
@@ -63,11 +66,19 @@ export const ActionPanel = ({ member, reports, onDecided }) => {
       reportDone();
       throw error;
     });
-    reportDone(t(`action.${decision.action}.done`));
-    await onDecided?.(decided);
+    const doneText = t(`action.${decision.action}.done`);
+    // A report that came in meanwhile keeps the case open, and the operator on it.
+    if (isJudging && !decided.hasOpenCase) {
+      showToast(doneText);
+      await onClosed();
+    } else {
+      reportDone(doneText);
+    }
     form.reset();
   };
 
+  const { isSubmitting } = form.formState;
+  const prompt = isJudging ? 'panel.keys' : 'panel.choose';
   const verb = t(action ? `action.${action}.verb` : 'panel.act');
   return (
     <Card
@@ -94,9 +105,10 @@ export const ActionPanel = ({ member, reports, onDecided }) => {
             autoFocus={isJudging}
             onChange={choose}
             onShortcut={() => form.setFocus('note')}
+            onSkip={onSkip}
           />
           <p className="caption" aria-live="polite">
-            {t(action ? `action.${action}.effect` : 'panel.keys')}
+            {t(action ? `action.${action}.effect` : prompt)}
           </p>
         </div>
         <TextField
@@ -120,6 +132,7 @@ export const ActionPanel = ({ member, reports, onDecided }) => {
           aria-keyshortcuts="Control+Enter Meta+Enter"
         />
       </Form>
+      <UnsavedGuard when={hasOwnWords && !isSubmitting} />
     </Card>
   );
 };

@@ -6,7 +6,7 @@ import {
   PersonLink,
 } from '../../../components/common/Person.jsx';
 import { EmptyState } from '../../../components/common/States.jsx';
-import { ShowMore } from '../../../components/common/Table.jsx';
+import { NextPage } from '../../../components/common/Table.jsx';
 import { ReportCard } from './ReportCard.jsx';
 
 export const OpenReports = ({ query, member }) => {
@@ -27,12 +27,7 @@ export const OpenReports = ({ query, member }) => {
       {query.data.map(report => (
         <ReportCard key={report.id} report={report} />
       ))}
-      {query.hasNextPage && (
-        <ShowMore
-          busy={query.isFetchingNextPage}
-          onClick={() => query.fetchNextPage()}
-        />
-      )}
+      <NextPage query={query} />
       {!member.hasOpenCase && (
         <Card>
           <EmptyState

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoTrashOutline } from 'react-icons/io5';
 import { Button } from '../../../components/common/Button.jsx';
-import { Dialog } from '../../../components/common/Dialog.jsx';
+import { ConfirmDialog } from '../../../components/common/ConfirmDialog.jsx';
 import { useAction } from '../../../hooks/useAction.js';
 
 /** `what` is message, note or avatar. Removal cannot be undone, so it asks first. */
@@ -22,22 +22,16 @@ export const RemoveButton = ({ what, quote, onRemove }) => {
         {t(`remove.${what}.label`)}
       </Button>
       {isAsking && (
-        <Dialog title={t(`remove.${what}.question`)} onClose={close}>
+        <ConfirmDialog
+          title={t(`remove.${what}.question`)}
+          confirmLabel={t('remove.confirm')}
+          busy={removal.isPending}
+          onConfirm={() => removal.mutate(undefined, { onSettled: close })}
+          onClose={close}
+        >
           {quote && <p className="exhibit multiline">{quote}</p>}
           <p className="muted">{t('remove.consequence')}</p>
-          <div className="row end">
-            <Button variant="plain" onClick={close}>
-              {t('close')}
-            </Button>
-            <Button
-              variant="danger"
-              busy={removal.isPending}
-              onClick={() => removal.mutate(undefined, { onSettled: close })}
-            >
-              {t('remove.confirm')}
-            </Button>
-          </div>
-        </Dialog>
+        </ConfirmDialog>
       )}
     </>
   );

@@ -50,6 +50,7 @@ const Evidence = ({ report }) => {
             {report.isNoteLive && (
               <RemoveButton
                 what="note"
+                quote={group.note}
                 onRemove={() => removeNote(report.id)}
               />
             )}

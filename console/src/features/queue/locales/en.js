@@ -10,8 +10,9 @@ export default {
     status: 'Status',
     reasons: 'Reasons',
     reports: 'Reports',
-    waiting: 'Age',
+    waiting: 'Oldest report',
   },
+  openReports: '{{number}} open reports',
   reportCount_one: '{{count}} report',
   reportCount_other: '{{count}} reports',
   reporterCount_one: 'from {{count}} member',
@@ -55,6 +56,9 @@ export default {
     artists: 'Favourite artists',
     reporter: 'Reporter',
     reported: 'Reported message',
+    gone: 'No longer in the chat',
+    showAll: 'Show all {{number}} messages',
+    showNearest: 'Show fewer',
     removedEarlier: 'Removed before this report',
   },
   remove: {
@@ -71,7 +75,8 @@ export default {
   },
   panel: {
     title: 'Action',
-    keys: 'Press a number to choose, then Ctrl+Enter or ⌘+Enter to act.',
+    keys: 'Press a number to choose, then Ctrl+Enter or ⌘+Enter to act. S skips.',
+    choose: 'Choose one to see what it does.',
     message: 'Message to the member',
     messageHint: {
       ja: "They read Japanese. Don't say who reported them.",

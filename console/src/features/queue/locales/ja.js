@@ -12,6 +12,7 @@ export default {
     reports: '件数',
     waiting: '待ち時間',
   },
+  openReports: '未対応の通報 {{number}}件',
   reportCount_other: '{{count}}件',
   reporterCount_other: '{{count}}人から',
   empty: {
@@ -57,6 +58,9 @@ export default {
     artists: '好きなアーティスト',
     reporter: '通報者',
     reported: '通報されたメッセージ',
+    gone: '削除済み',
+    showAll: '前後のやりとりを表示（全{{number}}件）',
+    showNearest: '折りたたむ',
     removedEarlier: '通報の前に削除されたメッセージ',
   },
   remove: {
@@ -76,7 +80,8 @@ export default {
   },
   panel: {
     title: '対応',
-    keys: '数字キーで選び、Ctrl+Enter（⌘+Enter）で実行できます。',
+    keys: '数字キーで選び、Ctrl+Enter（⌘+Enter）で実行します。Sでスキップ。',
+    choose: '対応を選ぶと、その内容が表示されます。',
     message: '本人へのメッセージ',
     messageHint: {
       ja: '通報者がわかる内容は書かないでください。',

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams } from 'react-router';
+import { Badge } from '../../../components/common/Badge.jsx';
 import { Button } from '../../../components/common/Button.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { MemberStatus } from '../../../components/common/Person.jsx';
 import { Loaded } from '../../../components/common/States.jsx';
+import { refreshOverview } from '../../../hooks/useOverview.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { fetchOpenReports } from '../../../services/patrol.js';
 import { ActionPanel } from '../components/ActionPanel.jsx';
@@ -14,13 +16,21 @@ import { Standing } from '../components/Standing.jsx';
 import { nextCasePath, useCases } from '../hooks/useCases.js';
 import { useMember } from '../hooks/useMember.js';
 
-const CaseLabels = ({ member }) => (
-  <div className="row">
-    <MemberStatus status={member.status} />
-    {member.flagged && <Flag />}
-    {member.hasOpenCase && <WaitingAge since={member.waitingSince} />}
-  </div>
-);
+const CaseLabels = ({ member }) => {
+  const { t } = useTranslation('queue');
+  return (
+    <div className="row">
+      <MemberStatus status={member.status} />
+      {member.flagged && <Flag />}
+      {member.reportCount > 1 && (
+        <Badge tone="accent">
+          {t('openReports', { number: member.reportCount })}
+        </Badge>
+      )}
+      {member.hasOpenCase && <WaitingAge since={member.waitingSince} />}
+    </div>
+  );
+};
 
 const Case = ({ userId }) => {
   const { t } = useTranslation('queue');
@@ -31,12 +41,13 @@ const Case = ({ userId }) => {
     fetchOpenReports(userId, cursor),
   );
 
-  // A report that came in meanwhile keeps the case open, and the operator on it.
-  const moveOn = async ({ hasOpenCase }) => {
-    if (!hasOpenCase) {
-      const { data: stillOpen } = await cases.refetch();
-      navigate(nextCasePath(userId, cases.data, stillOpen));
-    }
+  const nextPath = nextCasePath(userId, cases.data);
+
+  // The closed case is not read again, since every read of it goes in the audit log.
+  const moveOn = async () => {
+    refreshOverview();
+    const { data: stillOpen } = await cases.refetch();
+    await navigate(nextCasePath(userId, cases.data, stillOpen));
   };
 
   if (!member.data) {
@@ -56,7 +67,7 @@ const Case = ({ userId }) => {
           <Button variant="plain" to={`/members/${userId}`}>
             {t('standing.more')}
           </Button>
-          <Button variant="secondary" to={nextCasePath(userId, cases.data)}>
+          <Button variant="secondary" to={nextPath}>
             {t(member.data.hasOpenCase ? 'skip' : 'next')}
           </Button>
         </>
@@ -73,7 +84,8 @@ const Case = ({ userId }) => {
               <ActionPanel
                 member={member.data}
                 reports={shown}
-                onDecided={moveOn}
+                onClosed={moveOn}
+                onSkip={() => navigate(nextPath)}
               />
               <History userId={userId} />
             </div>

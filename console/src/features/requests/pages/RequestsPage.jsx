@@ -1,14 +1,14 @@
 import { startOfJapanDay } from '@genchi/domain/time';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/common/Badge.jsx';
-import { Card } from '../../components/common/Card.jsx';
-import { Page } from '../../components/common/Page.jsx';
-import { EmptyState } from '../../components/common/States.jsx';
-import { PagedTable } from '../../components/common/Table.jsx';
-import { useFormat } from '../../hooks/useFormat.js';
-import { usePagedList } from '../../hooks/usePagedList.js';
-import { fetchListingRequests } from '../../services/listingRequests.js';
-import { RequestActions } from './RequestActions.jsx';
+import { Badge } from '../../../components/common/Badge.jsx';
+import { Card } from '../../../components/common/Card.jsx';
+import { Page } from '../../../components/common/Page.jsx';
+import { EmptyState } from '../../../components/common/States.jsx';
+import { PagedTable } from '../../../components/common/Table.jsx';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { usePagedList } from '../../../hooks/usePagedList.js';
+import { fetchListingRequests } from '../../../services/listingRequests.js';
+import { RequestActions } from '../components/RequestActions.jsx';
 
 const requestColumns = (t, format) => [
   {

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoAdd, IoMicOutline } from 'react-icons/io5';
-import { Badge } from '../../components/common/Badge.jsx';
-import { Button } from '../../components/common/Button.jsx';
-import { Card } from '../../components/common/Card.jsx';
-import { Page } from '../../components/common/Page.jsx';
-import { SearchBox } from '../../components/common/SearchBox.jsx';
-import { EmptyState } from '../../components/common/States.jsx';
-import { PagedTable } from '../../components/common/Table.jsx';
-import { useFilters } from '../../hooks/useFilters.js';
-import { useFormat } from '../../hooks/useFormat.js';
-import { usePagedList } from '../../hooks/usePagedList.js';
-import { fetchArtists } from '../../services/artists.js';
-import { AliasesDialog } from './AliasesDialog.jsx';
+import { Badge } from '../../../components/common/Badge.jsx';
+import { Button } from '../../../components/common/Button.jsx';
+import { Card } from '../../../components/common/Card.jsx';
+import { Page } from '../../../components/common/Page.jsx';
+import { SearchBox } from '../../../components/common/SearchBox.jsx';
+import { EmptyState } from '../../../components/common/States.jsx';
+import { PagedTable } from '../../../components/common/Table.jsx';
+import { useFilters } from '../../../hooks/useFilters.js';
+import { useFormat } from '../../../hooks/useFormat.js';
+import { usePagedList } from '../../../hooks/usePagedList.js';
+import { fetchArtists } from '../../../services/artists.js';
+import { AliasesDialog } from '../components/AliasesDialog.jsx';
 
 const Aliases = ({ aliases }) => {
   const { t } = useTranslation('artists');

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button.jsx';
-import { Dialog } from '../../components/common/Dialog.jsx';
-import { useAction } from '../../hooks/useAction.js';
-import { declineListingRequest } from '../../services/listingRequests.js';
+import { Button } from '../../../components/common/Button.jsx';
+import { ConfirmDialog } from '../../../components/common/ConfirmDialog.jsx';
+import { useAction } from '../../../hooks/useAction.js';
+import { declineListingRequest } from '../../../services/listingRequests.js';
 
 const prefilledEventForm = ({ id: requestId, title, area, day }) =>
   `/events/new?${new URLSearchParams(
@@ -20,30 +20,24 @@ export const RequestActions = ({ request }) => {
 
   return (
     <>
-      <Button small to={prefilledEventForm(request)}>
+      <Button small variant="secondary" to={prefilledEventForm(request)}>
         {t('list')}
       </Button>{' '}
       <Button small variant="plain" onClick={() => setDeclining(true)}>
         {t('decline')}
       </Button>
       {isDeclining && (
-        <Dialog title={t('declineTitle')} onClose={close}>
+        <ConfirmDialog
+          title={t('declineTitle')}
+          confirmLabel={t('decline')}
+          busy={decline.isPending}
+          onConfirm={() => decline.mutate(request.id, { onSettled: close })}
+          onClose={close}
+        >
           <p className="multiline">
             {t('declineBody', { title: request.title })}
           </p>
-          <div className="row end">
-            <Button variant="plain" onClick={close}>
-              {t('close')}
-            </Button>
-            <Button
-              variant="danger"
-              busy={decline.isPending}
-              onClick={() => decline.mutate(request.id, { onSettled: close })}
-            >
-              {t('decline')}
-            </Button>
-          </div>
-        </Dialog>
+        </ConfirmDialog>
       )}
     </>
   );

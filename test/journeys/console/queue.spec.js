@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
-import { formGroup } from '../support/groups.js';
-import { signUp, signUpOperator } from '../support/people.js';
-import { decide, report, say } from '../support/safety.js';
-import { expect, test } from './support/fixtures.js';
+import { formGroup } from '../../support/groups.js';
+import { signUp, signUpOperator } from '../../support/people.js';
+import { addPhoto, decide, report, say } from '../../support/safety.js';
+import { expect, test } from '../support/fixtures.js';
+import { press } from './steps.js';
 
 const reportedMember = async (server, profile) => {
   const member = await signUp(server, profile);
@@ -48,6 +49,76 @@ test('the queue is cleared from the keyboard, and confirming Japanese input subm
     /嫌がらせ.*次は利用停止です。$/,
   );
   expect((await second.must.get('/me')).status).toBe('active');
+});
+
+test('Skip goes round the queue, and asks before it drops a note', async ({
+  server,
+  openConsole,
+}) => {
+  await reportedMember(server, { nickname: 'First' });
+  await reportedMember(server, { nickname: 'Second' });
+  const operator = await signUpOperator(server);
+  const desk = await openConsole({ operator, path: '/queue' });
+  await press(desk, 'Start from the top');
+  const person = desk.getByRole('heading', { level: 1 });
+
+  await desk.getByLabel('Note').fill('Ask a colleague');
+  await press(desk, 'Skip for now');
+  await press(desk, 'Discard');
+  await expect(person).toHaveText('Second');
+
+  await expect(desk.getByRole('radiogroup')).toBeFocused();
+  await desk.keyboard.press('s');
+  await expect(person).toHaveText('First');
+  expect((await operator.must.get('/operator/reports')).items).toHaveLength(2);
+});
+
+test('a message, a note and a photo are removed, and the case stays open', async ({
+  server,
+  openConsole,
+}) => {
+  const {
+    group,
+    members: [ben, aoi],
+  } = await formGroup(server, { size: 2, note: 'Singles only' });
+  await addPhoto(ben);
+  for (const text of ['One', 'Two', 'Three', 'Four']) {
+    await say(aoi, group, text);
+  }
+  const { id: messageId } = await say(ben, group, 'Are you single?');
+  await report(aoi, ben, { groupId: group.id, messageId });
+  await report(aoi, ben, { groupId: group.id, subject: 'note' });
+  const desk = await openConsole({
+    operator: await signUpOperator(server),
+    path: `/queue/${ben.id}`,
+  });
+  const remove = async label => {
+    await press(desk, label);
+    await press(desk.getByRole('dialog'), 'Remove');
+    await expect(
+      desk.getByRole('button', { name: label, exact: true }),
+    ).toHaveCount(0);
+    await expect(desk.getByRole('radiogroup')).toBeFocused();
+  };
+
+  await expect(desk.getByText('Are you single?')).toBeInViewport();
+  await desk.getByRole('button', { name: 'Show all' }).click();
+  await expect(desk.getByText('One', { exact: true })).toBeVisible();
+  await remove('Remove');
+  await expect(desk.getByText('No longer in the chat')).toBeVisible();
+  await remove('Remove note');
+  await remove('Remove photo');
+
+  const chat = await aoi.must.get(`/channels/${group.id}/messages`);
+  expect(JSON.stringify(chat)).not.toContain('Are you single?');
+  expect((await aoi.must.get(`/groups/${group.id}`)).note).toBe('');
+  expect((await ben.must.get('/me')).avatarUrl).toBeNull();
+  await expect(desk.getByRole('figure')).toContainText([
+    'Are you single?',
+    'Singles only',
+  ]);
+  await expect(desk.getByText('2 open reports')).toBeVisible();
+  await expect(desk.getByRole('link', { name: 'Reports 1' })).toBeVisible();
 });
 
 test('an operator who comes second is told so, and sees what was done', async ({
