@@ -100,7 +100,7 @@ test("the code is mailed in the device's language, and in Japanese otherwise", a
     return server.mailbox.list(email)[0].subject;
   };
   expect(await subjectFor('en-GB,en;q=0.9')).toBe('Your Genchi sign-in code');
-  expect(await subjectFor('fr')).toBe('【Genchi】ログインコードのお知らせ');
+  expect(await subjectFor('fr')).toBe('【Genchi】認証コードのお知らせ');
 });
 
 test('a mail outage is told to the person who waits for a code', async () => {

@@ -14,8 +14,8 @@ const PER_IP = { max: 2000, windowMs: 10 * MINUTE };
 
 const CODE_MAIL = {
   ja: code => ({
-    subject: '【Genchi】ログインコードのお知らせ',
-    text: `ログインコード：${code}\n\n${lifetimeMinutes}分以内に入力してください。このコードは誰にも教えないでください。\n心当たりがない場合は、このメールを破棄してください。`,
+    subject: '【Genchi】認証コードのお知らせ',
+    text: `認証コード：${code}\n\n${lifetimeMinutes}分以内に入力してください。このコードは誰にも教えないでください。\n心当たりがない場合は、このメールを破棄してください。`,
   }),
   en: code => ({
     subject: 'Your Genchi sign-in code',
