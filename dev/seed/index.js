@@ -3,7 +3,7 @@ import { eveningIn } from '../../test/support/events.js';
 import { signUpOperator } from '../../test/support/people.js';
 import { drainJobs } from '../settle.js';
 import { PAST_GROUP, seedGroup, UPCOMING_GROUPS } from './groups.js';
-import { listingsFrom } from './listings.js';
+import { ARTIST_ALIASES, listingsFrom } from './listings.js';
 import { OPERATOR_EMAIL, seedMembers } from './members.js';
 
 const HISTORY = 6 * DAY;
@@ -49,10 +49,9 @@ export const seedIfEmpty = async server => {
       group,
     );
   }
-  await operator.must.post('/operator/artists', {
-    name: 'LUMINA9',
-    aliases: ['ルミナ', '루미나'],
-  });
+  for (const [name, aliases] of Object.entries(ARTIST_ALIASES)) {
+    await operator.must.post('/operator/artists', { name, aliases });
+  }
   await members.kana.must.post('/listing-requests', {
     title: 'ぱすてる前線 リリースイベント',
     area: 'osaka',

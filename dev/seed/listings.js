@@ -22,13 +22,19 @@ const VENUES = {
   ginowan: ['宜野湾海浜公園 屋外劇場', 'okinawa'],
 };
 
+export const ARTIST_ALIASES = {
+  'Blue Comet': ['ブルーコメット', 'ブルコメ'],
+  星屑シロップ: ['ほしくずしろっぷ', 'ほしシロ'],
+  LUMINA9: ['ルミナイン', '루미나인'],
+};
+
 // Each date is "venue, days from today, starting hour". Every artist is invented.
 const TOURS = [
   [
     'concert',
     'Blue Comet DOME TOUR “Perihelion”',
     'Blue Comet',
-    'ブルーコメット ブルコメ',
+    'ペリヘリオン ロック',
     3,
     'tokyoDome 5 18, tokyoDome 6 16, osakaHall 19 18, nagoya 26 18, fukuoka 40 17, sapporo 54 17',
   ],
@@ -36,7 +42,7 @@ const TOURS = [
     'concert',
     '星屑シロップ 全国ツアー「またたき」',
     '星屑シロップ',
-    'ほしくずしろっぷ ほしシロ',
+    'アイドル',
     2.5,
     'budokan 4 18, yokohama 12 17, kobe 20 17, sendai 33 18, hiroshima 47 17',
   ],
@@ -44,7 +50,7 @@ const TOURS = [
     'concert',
     'LUMINA9 JAPAN TOUR: PRISM',
     'LUMINA9',
-    'ルミナイン 루미나인',
+    'K-POP',
     3,
     'saitama 8 18, saitama 9 16, osakaHall 22 18, fukuoka 36 17, nagoya 43 17',
   ],
@@ -116,7 +122,7 @@ const TOURS = [
     'fan_activity',
     'Blue Comet ツアーグッズ先行販売',
     'Blue Comet',
-    '物販 ブルコメ',
+    '物販',
     5,
     'tokyoDome 5 7, osakaHall 19 7',
   ],
@@ -124,7 +130,7 @@ const TOURS = [
     'fan_activity',
     '星屑シロップ コラボカフェ',
     '星屑シロップ',
-    'ほしシロ',
+    'アイドル',
     9,
     'ikebukuro 1 11, ikebukuro 2 11, ikebukuro 3 11, ikebukuro 4 11',
   ],
