@@ -1,6 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
 import { createStoredStore } from '../../../store/createStoredStore';
-import { onSignOut } from '../../../store/useSessionStore';
 
 /** By channel: the composer's `text`, and the `attempt` to send it that has not been seen to arrive. */
 export const useDraftStore = createStoredStore(
@@ -48,5 +47,3 @@ export const keepDraftsOf = channelIds =>
       Object.entries(drafts).filter(([id]) => channelIds.includes(id)),
     ),
   }));
-
-onSignOut(() => keepDraftsOf([]));

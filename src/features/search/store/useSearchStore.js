@@ -1,6 +1,5 @@
 import { nameKey } from '@genchi/domain/fold';
 import { createStoredStore } from '../../../store/createStoredStore';
-import { onSignOut } from '../../../store/useSessionStore';
 
 const MAX_RECENT_SEARCHES = 8;
 
@@ -28,5 +27,3 @@ export const rememberSearch = q => {
 };
 
 export const forgetSearches = () => useSearchStore.setState({ recent: [] });
-
-onSignOut(() => useSearchStore.setState(useSearchStore.getInitialState()));
