@@ -5,6 +5,7 @@ import {
   linkTo,
   openMyGroups,
 } from '../journeys/support/groups.js';
+import { sentencePerLine } from '../journeys/support/strings.js';
 import { TEST_CARDS } from '../stand-ins/testCards.js';
 import { eveningIn, listEvent } from '../support/events.js';
 import { intentsOf, startGroup } from '../support/groups.js';
@@ -70,7 +71,7 @@ const gather = async (server, words, { card, startsAt } = {}) => {
 };
 
 const showing = async (phone, key) => {
-  await phone.text(phone.t(`groups:${key}`)).waitFor();
+  await phone.text(sentencePerLine(phone.t(`groups:${key}`))).waitFor();
   return phone;
 };
 

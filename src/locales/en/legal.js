@@ -60,11 +60,11 @@ export const legal = {
     },
     report: {
       title: 'Report or block',
-      text: "Long-press a message, or open a member's profile. They are not told.",
+      text: "Press and hold a message, or open a member's profile. They are not told.",
     },
     patrol: {
       title: 'Our team patrols',
-      text: 'Staff review every report and can warn, suspend or ban. They read a chat only when it is reported.',
+      text: 'Our team reviews every report and can warn, suspend or ban. We read a chat only when it is reported.',
     },
   },
   contact: {

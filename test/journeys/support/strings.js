@@ -6,6 +6,8 @@ const require = createRequire(import.meta.url);
 const { en } = require('../../../src/locales/en');
 const { ja } = require('../../../src/locales/ja');
 
+export const { sentencePerLine } = require('../../../src/utils/lines');
+
 const strings = createInstance({
   resources: { ja, en },
   fallbackLng: false,
