@@ -39,8 +39,7 @@ export const groups = {
   },
   cancelled: {
     starter_cancelled: '作成者がグループを中止しました。参加費はかかりません。',
-    too_few_members:
-      '期限までに3人集まらなかったため、中止になりました。参加費はかかりません。',
+    too_few_members: '人数がそろわず中止になりました。参加費はかかりません。',
     everyone_left: '全員が退出したため、中止になりました。',
     event_cancelled:
       'イベントが中止になりました。参加費は仮押さえの解除、または返金となります。',
