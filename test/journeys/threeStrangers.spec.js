@@ -8,7 +8,12 @@ import {
   press,
 } from './account/steps.js';
 import { expect, test } from './support/fixtures.js';
-import { enterCard, joinOnScreen, ledgerStates } from './support/groups.js';
+import {
+  enterCard,
+  joinOnScreen,
+  ledgerStates,
+  openMyGroups,
+} from './support/groups.js';
 
 const signUpOnScreen = async (server, phone, nickname) => {
   const email = await askForCode(phone);
@@ -29,16 +34,21 @@ const say = async (phone, words) => {
   await phone.button(phone.t('chat:send')).click();
 };
 
-test('three strangers sign up, form a group, pay and chat', async ({
+test('three strangers sign up, form a group, pay, and chat across a restart', async ({
   server,
   openPhone,
+  restartServer,
   t,
 }) => {
   const event = await listEvent(server);
   const arrive = async nickname => {
     const phone = await openPhone();
     await signUpOnScreen(server, phone, nickname);
-    await phone.getByRole('button', { name: event.title }).last().click();
+    await phone
+      .getByRole('button', { name: event.title })
+      .filter({ hasNotText: 'more to confirm' })
+      .last()
+      .click();
     return phone;
   };
   const joinMio = async phone => {
@@ -64,7 +74,9 @@ test('three strangers sign up, form a group, pay and chat', async ({
   for (const phone of [mio, ren, suzu]) {
     await phone.button(t('groups:celebration.chat')).click();
   }
-  expect(await ledgerStates(server)).toEqual(Array(3).fill('captured'));
+  await expect
+    .poll(() => ledgerStates(server))
+    .toEqual(Array(3).fill('captured'));
 
   await say(mio, 'I have a blue towel');
   await expect(suzu.text('I have a blue towel')).toBeVisible();
@@ -72,4 +84,13 @@ test('three strangers sign up, form a group, pay and chat', async ({
   await expect(mio.text('よろしくお願いします！')).toBeVisible();
   await expect(ren.text('I have a blue towel')).toBeVisible();
   await expect(ren.text('よろしくお願いします！')).toBeVisible();
+
+  await restartServer();
+  await ren.reload();
+  await openMyGroups(ren);
+  await expect(ren.text('Confirmed')).toBeVisible();
+  await ren.getByRole('button', { name: 'よろしくお願いします！' }).click();
+  await say(ren, 'See you there');
+  await expect(ren.text('I have a blue towel')).toBeVisible();
+  await expect(mio.text('See you there')).toBeVisible();
 });

@@ -1,11 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 import { servePreview } from '../../../dev/preview/serve.js';
+import { startStandInServer } from '../../../dev/standInServer.js';
 import { startTestServer } from '../../support/testServer.js';
 import { launchConsole } from './console.js';
 import { launchPhone } from './phone.js';
 import { translatorFor } from './strings.js';
 
 export { expect };
+
+const beforeListen = app => app.register(servePreview);
 
 export const test = base.extend({
   language: ['en', { option: true }],
@@ -16,10 +19,29 @@ export const test = base.extend({
   server: async ({ serverOptions }, provide) => {
     const server = await startTestServer({
       ...serverOptions,
-      beforeListen: app => app.register(servePreview),
+      beforeListen,
     });
     await provide(server);
     await server.close();
+  },
+
+  /** Stops the server, and starts another on its port and database. */
+  restartServer: async (
+    { server: { app, url, databaseUrl, clock } },
+    provide,
+  ) => {
+    let successor;
+    await provide(async () => {
+      await app.close();
+      const port = Number(new URL(url).port);
+      successor = await startStandInServer({
+        databaseUrl,
+        port,
+        clock,
+        beforeListen,
+      });
+    });
+    await successor?.close();
   },
 
   /** A page in a browser profile of its own. An uncaught error in it fails the test. */
