@@ -3,6 +3,7 @@ import { cards } from './cards/index.js';
 import { chat } from './chat/index.js';
 import { company } from './company/index.js';
 import { operatorConsole } from './console/index.js';
+import { deletion } from './deletion/index.js';
 import { discovery } from './discovery/index.js';
 import { groups } from './groups/index.js';
 import { health } from './health/index.js';
@@ -38,6 +39,7 @@ export const FEATURES = [
   chat,
   meetup,
   safety,
+  deletion,
   patrol,
   listings,
   operatorConsole,

@@ -14,7 +14,7 @@ import {
   leaveGroup,
 } from '../../server/features/groups/leaving.js';
 import { block, unblock } from '../../server/features/safety/blocks.js';
-import { deleteAccount } from '../../server/features/safety/deletion.js';
+import { deleteAccount } from '../../server/features/deletion/deleteAccount.js';
 import { TEST_CARDS } from '../stand-ins/testCards.js';
 import {
   areBlocked,

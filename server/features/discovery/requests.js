@@ -4,9 +4,9 @@ import { parseInput } from '@genchi/domain/fields';
 import { nameKey } from '@genchi/domain/fold';
 import { listingRequestInput, MAX_OPEN_REQUESTS } from '@genchi/domain/search';
 import { DAY } from '@genchi/domain/time';
+import { recordAudit } from '../../platform/audit.js';
 import { inTransaction } from '../../platform/database.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
-import { recordAudit } from '../patrol/audit.js';
 import { eventDetails, tellMembers } from './tellMembers.js';
 
 const CLOSED_REQUEST_RETENTION = 90 * DAY;

@@ -1,9 +1,8 @@
 import { Refusal } from '@genchi/domain/errors';
 import { startProblem } from '@genchi/domain/groups';
 import { inTransaction } from '../../platform/database.js';
-import { addJobs } from '../../platform/jobs.js';
 import { announceChange } from '../../platform/live.js';
-import { eventDetails, NEWS_PRIORITY, tellMembers } from './tellMembers.js';
+import { eventDetails, tellMembers } from './tellMembers.js';
 
 export const watchEvent = async ({ db, clock }, userId, eventId) => {
   const event = await db.one(
@@ -28,12 +27,6 @@ export const unwatchEvent = ({ db }, userId, eventId) =>
     eventId,
     userId,
   ]);
-
-/** Has the event's watchers told of a group, once its starter has a seat. */
-export const announceNewGroup = (services, groupId) =>
-  addJobs(services, 'tell_watchers', [{ groupId }], {
-    priority: NEWS_PRIORITY,
-  });
 
 /**
  * A watch is used up by one notice, and waits on if a block hides the group.

@@ -4,8 +4,8 @@ import { parseInput } from '@genchi/domain/fields';
 import { startGroupInput, startProblem } from '@genchi/domain/groups';
 import { GROUP_TIMES } from '@genchi/domain/groupTimes';
 import { DAY } from '@genchi/domain/time';
+import { refuseListedWords } from '../../platform/refusedWords.js';
 import { openPayment, returnPayments } from '../payments/ledger.js';
-import { refuseListedWords } from '../safety/refusedWords.js';
 import { findObstacle } from './eligibility.js';
 import { lockSituation } from './situation.js';
 

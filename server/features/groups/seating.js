@@ -1,8 +1,7 @@
 import { deadlineFor, joinsCloseAt } from '@genchi/domain/groupTimes';
 import { postSystemMessage } from '../chat/systemMessages.js';
-import { announceNewGroup } from '../discovery/watches.js';
 import { assignPayment, chargePayments } from '../payments/ledger.js';
-import { announceToSeats } from './announce.js';
+import { announceNewGroup, announceToSeats } from './announce.js';
 import { notifySeats } from './notices.js';
 import { addSeat, readSeats, recount } from './seats.js';
 

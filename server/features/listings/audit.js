@@ -1,4 +1,4 @@
-import { recordAudit } from '../patrol/audit.js';
+import { recordAudit } from '../../platform/audit.js';
 
 export const auditListing = (tx, event, { operatorId, action, ...details }) =>
   recordAudit(tx, {

@@ -6,6 +6,7 @@ import {
   SANCTION_STATUS,
   SANCTIONS,
 } from '@genchi/domain/safety';
+import { recordAudit } from '../../platform/audit.js';
 import { inTransaction } from '../../platform/database.js';
 import { announceChange, closeSockets, userRoom } from '../../platform/live.js';
 import { closeEverySession } from '../auth/sessions.js';
@@ -15,9 +16,8 @@ import { settleNow } from '../payments/settle.js';
 import { lockAccounts } from '../safety/accountLocks.js';
 import { refreshCase } from '../safety/cases.js';
 import { readSanction } from '../safety/sanctions.js';
-import { recordAudit } from './audit.js';
-import { refuseOwnCase } from './oversight.js';
 import { findMember } from './members.js';
+import { refuseOwnCase } from './oversight.js';
 
 const STATUS_AFTER = { ...SANCTION_STATUS, lift: 'active' };
 

@@ -1,7 +1,7 @@
 import { cleanText, toPlainWidth } from '@genchi/domain/text';
+import { recordAudit } from '../../platform/audit.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 import { id as idSchema } from '../../platform/schemas.js';
-import { recordAudit } from './audit.js';
 import { LISTED_COLUMNS } from './members.js';
 
 const ID = new RegExp(idSchema.pattern, 'i');

@@ -1,5 +1,5 @@
 import { Refusal } from '@genchi/domain/errors';
-import { recordAudit } from './audit.js';
+import { recordAudit } from '../../platform/audit.js';
 
 export const refuseOwnCase = (operatorId, userId) => {
   if (operatorId === userId) {

@@ -1,6 +1,6 @@
+import { recordAudit } from '../../platform/audit.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 import { REPORT_COLUMNS } from '../safety/reports.js';
-import { recordAudit } from './audit.js';
 
 const PLACE = 'rank, waiting_since, user_id';
 const PLACE_KINDS = ['integer', 'instant', 'id'];

@@ -1,9 +1,9 @@
 import { parseInput } from '@genchi/domain/fields';
 import { foldText } from '@genchi/domain/fold';
 import { refusedWordInput } from '@genchi/domain/safety';
+import { recordAudit } from '../../platform/audit.js';
 import { inTransaction } from '../../platform/database.js';
 import { readCursor, toPage } from '../../platform/paging.js';
-import { recordAudit } from './audit.js';
 
 const WORDS_PAGE_SIZE = 200;
 

@@ -1,8 +1,8 @@
 import { Refusal } from '@genchi/domain/errors';
 import { parseInput } from '@genchi/domain/fields';
 import { paymentNoteInput } from '@genchi/domain/payments';
+import { recordAudit } from '../../platform/audit.js';
 import { inTransaction } from '../../platform/database.js';
-import { recordAudit } from '../patrol/audit.js';
 import { isRefundable, readPaymentView } from './history.js';
 import { lockPayment } from './ledger.js';
 import { notifyPayer } from './notices.js';

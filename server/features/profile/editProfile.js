@@ -2,7 +2,7 @@ import { profileInput, signUpInput } from '@genchi/domain/accounts';
 import { Refusal } from '@genchi/domain/errors';
 import { parseInput } from '@genchi/domain/fields';
 import { nameKey } from '@genchi/domain/fold';
-import { refuseListedWords } from '../safety/refusedWords.js';
+import { refuseListedWords } from '../../platform/refusedWords.js';
 import { ACCOUNT_COLUMNS, presentAccount } from './account.js';
 
 const save = async (services, userId, { preferences, ...profile }) => {

@@ -1,10 +1,7 @@
-import { LEAVE_OUTCOMES } from '@genchi/domain/groups';
 import { DAY, HOUR } from '@genchi/domain/time';
 import {
   arrayOf,
   boolean,
-  choice,
-  eventSummary,
   id,
   idParams,
   instant,
@@ -16,23 +13,12 @@ import {
   shape,
   text,
 } from '../../platform/schemas.js';
-import { listFutureSeats } from '../groups/removal.js';
 import { retryHeaders } from '../groups/schemas.js';
 import { block, listBlocks, listSharedSeats, unblock } from './blocks.js';
-import { deleteAccount } from './deletion.js';
 import { readMemberCard } from './memberCard.js';
 import { fileReport } from './reports.js';
 import { acknowledgeWarning, readSanction } from './sanctions.js';
-import { reportFields, sanction, serial } from './schemas.js';
-
-const seats = arrayOf(
-  shape({
-    groupId: id,
-    event: eventSummary,
-    meetAt: instant,
-    leaveOutcome: choice(LEAVE_OUTCOMES),
-  }),
-);
+import { reportFields, sanction, seats, serial } from './schemas.js';
 
 const aboutOthers = (app, services) => {
   app.get(
@@ -160,30 +146,6 @@ const aboutOwnAccount = (app, services) => {
     async ({ user, query }) => ({
       sanction: await acknowledgeWarning(services, user.id, query.id),
     }),
-  );
-
-  app.get(
-    '/me/deletion',
-    {
-      config,
-      schema: {
-        summary: 'What deleting the account would do to each coming meetup fee',
-        response: { 200: shape({ seats }) },
-      },
-    },
-    async ({ user }) => ({ seats: await listFutureSeats(services, user.id) }),
-  );
-
-  app.delete(
-    '/me',
-    {
-      config: { access: 'session' },
-      schema: { summary: 'Delete the account', response: { 204: noContent } },
-    },
-    async ({ user }, reply) => {
-      await deleteAccount(services, user.id);
-      return reply.code(204).send();
-    },
   );
 };
 

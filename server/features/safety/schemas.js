@@ -1,10 +1,13 @@
+import { LEAVE_OUTCOMES } from '@genchi/domain/groups';
 import {
   REPORT_REASONS,
   REPORT_SUBJECTS,
   SANCTIONS,
 } from '@genchi/domain/safety';
 import {
+  arrayOf,
   choice,
+  eventSummary,
   id,
   instant,
   nullable,
@@ -35,5 +38,14 @@ export const sanction = nullable(
     action: choice(SANCTIONS),
     note: text,
     createdAt: instant,
+  }),
+);
+
+export const seats = arrayOf(
+  shape({
+    groupId: id,
+    event: eventSummary,
+    meetAt: instant,
+    leaveOutcome: choice(LEAVE_OUTCOMES),
   }),
 );

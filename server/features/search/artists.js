@@ -2,9 +2,9 @@ import { Refusal } from '@genchi/domain/errors';
 import { parseInput } from '@genchi/domain/fields';
 import { nameKey } from '@genchi/domain/fold';
 import { artistInput } from '@genchi/domain/search';
+import { recordAudit } from '../../platform/audit.js';
 import { inTransaction } from '../../platform/database.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
-import { recordAudit } from '../patrol/audit.js';
 import { ALIASES_LOCK, reindexArtistNames } from './indexing.js';
 import { containing, piecesOf, termsOf, tokensOf } from './matching.js';
 

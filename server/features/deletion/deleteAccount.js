@@ -5,8 +5,8 @@ import { eraseChatIdentity } from '../chat/moderation.js';
 import { eraseDiscoveryData } from '../discovery/erasure.js';
 import { eraseGroupNotes, removeFromFutureGroups } from '../groups/removal.js';
 import { removeAvatar } from '../profile/avatars.js';
-import { lockAccounts } from './accountLocks.js';
-import { retainIdentity } from './identities.js';
+import { lockAccounts } from '../safety/accountLocks.js';
+import { retainIdentity } from '../safety/identities.js';
 
 // The row stays, holding nothing personal, because payments and messages point at it.
 const eraseProfile = async (tx, userId) => {
