@@ -14,7 +14,7 @@ export const listRoutes = async () => {
         url,
         access,
         rateLimit,
-        schema: structuredClone(schema),
+        schema,
       });
     }
   });
