@@ -23,3 +23,7 @@ export const createSmtpMailer = ({ smtpUrl, mailFrom }) => {
     close: () => transport.close(),
   };
 };
+
+/** Whether the mail server refused the address for good, so that sending again is no use. */
+export const isUndeliverable = error =>
+  error.command === 'RCPT TO' && error.responseCode >= 500;

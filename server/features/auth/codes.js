@@ -3,6 +3,7 @@ import { Refusal } from '@genchi/domain/errors';
 import { SIGN_IN_CODE } from '@genchi/domain/limits';
 import { DAY, MINUTE } from '@genchi/domain/time';
 import { keyedHash } from '../../platform/keyedHash.js';
+import { isUndeliverable } from '../../platform/mailer.js';
 import { limitRate } from '../../platform/rateLimit.js';
 
 const { digits, lifetimeMinutes, tries } = SIGN_IN_CODE;
@@ -50,8 +51,7 @@ export const sendCode = async (services, { email, ip, language }) => {
     await mailer.send({ to: email, ...CODE_MAIL[language](code) });
   } catch (err) {
     log.warn({ err }, 'sign-in code not sent');
-    const isBadAddress = err.command === 'RCPT TO' && err.responseCode >= 500;
-    throw isBadAddress
+    throw isUndeliverable(err)
       ? new Refusal('invalid_email', { field: 'email' })
       : new Refusal('unavailable');
   }

@@ -1,3 +1,4 @@
+import { isUndeliverable } from '../../platform/mailer.js';
 import { wordNotice } from './wording.js';
 
 const LETTER = {
@@ -11,9 +12,8 @@ const LETTER = {
   }),
 };
 
-// An address that the mail server refuses for good would be refused on every retry.
 const throwUnlessUndeliverable = error => {
-  if (!(error.command === 'RCPT TO' && error.responseCode >= 500)) {
+  if (!isUndeliverable(error)) {
     throw error;
   }
 };
