@@ -76,6 +76,7 @@ test("signing out erases even what no loaded module knows of, and keeps the phon
     replies: { 'GET /me': { ...ME, status: 'suspended' } },
   });
   await tap('Sign out');
+  await tap('Sign out now');
   await findWelcome();
 
   await waitFor(async () =>
