@@ -48,5 +48,9 @@ export const createHttpServer = async ({ settings, clock, logStream }) => {
     addSecurityHeaders(request.raw, reply.raw, done);
   });
   app.addHook('onResponse', logRequest);
+  // A connection that is busy when stopping begins would otherwise be kept alive, and hold up the stop.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   return app;
 };
