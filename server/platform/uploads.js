@@ -1,19 +1,22 @@
 import { Refusal } from '@genchi/domain/errors';
 
+// The body is malformed, broke off, or holds no file.
+const refuseBody = () => {
+  throw new Refusal('invalid_request', { field: 'file' });
+};
+
 /** The one file of a multipart request, as `{ filename, bytes }`. */
 export const readUpload = async (request, { maxBytes, tooLarge }) => {
-  try {
-    const file = await request.file({
+  const part = await request
+    .file({
       limits: { fileSize: maxBytes, files: 1, fields: 10 },
-    });
-    if (file) {
-      return { filename: file.filename, bytes: await file.toBuffer() };
-    }
-  } catch (error) {
-    // Every other failure here is a malformed or broken-off body.
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw tooLarge;
-    }
+      // The plugin's own check misses a limit that falls at the end of a packet.
+      throwFileSizeLimit: false,
+    })
+    .catch(refuseBody);
+  const bytes = (await part?.toBuffer().catch(refuseBody)) ?? refuseBody();
+  if (part.file.truncated) {
+    throw tooLarge;
   }
-  throw new Refusal('invalid_request', { field: 'file' });
+  return { filename: part.filename, bytes };
 };
