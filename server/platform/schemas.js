@@ -10,6 +10,7 @@ export const id = {
   type: 'string',
   pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
 };
+export const serial = { type: 'string', pattern: '^\\d{1,15}$' };
 export const instant = { type: 'string', format: 'date-time' };
 export const noContent = { type: 'null' };
 

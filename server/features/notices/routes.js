@@ -6,15 +6,14 @@ import {
   nullable,
   pageOf,
   pageQuery,
+  serial,
   shape,
   text,
 } from '../../platform/schemas.js';
 import { listNotices, markNoticesRead } from './inbox.js';
 
-const noticeId = { type: 'string', pattern: '^\\d{1,15}$' };
-
 const notice = shape({
-  id: noticeId,
+  id: serial,
   kind: text,
   title: text,
   body: text,
@@ -44,7 +43,7 @@ export const routes = (app, services) => {
       config: { access: 'account' },
       schema: {
         summary: 'Mark notices read, up to and including one',
-        body: shape({ upToId: noticeId }, ['upToId']),
+        body: shape({ upToId: serial }, ['upToId']),
         response: { 204: noContent },
       },
     },

@@ -5,10 +5,10 @@ import {
   noContent,
   pageOf,
   pageQuery,
+  serial,
   shape,
   text,
 } from '../../platform/schemas.js';
-import { serial } from '../safety/schemas.js';
 import { listAuditEntries } from './auditLog.js';
 import { caseRoutes } from './caseRoutes.js';
 import { lookUpMembers } from './memberLookUp.js';

@@ -8,10 +8,11 @@ import {
   integer,
   nullable,
   person,
+  serial,
   shape,
   text,
 } from '../../platform/schemas.js';
-import { reason, reportFields, sanction, serial } from '../safety/schemas.js';
+import { reason, reportFields, sanction } from '../safety/schemas.js';
 
 export const forOperators = schema => ({
   config: { access: 'operator' },

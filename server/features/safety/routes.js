@@ -10,6 +10,7 @@ import {
   pageOf,
   pageQuery,
   person,
+  serial,
   shape,
   text,
 } from '../../platform/schemas.js';
@@ -18,7 +19,7 @@ import { block, listBlocks, listSharedSeats, unblock } from './blocks.js';
 import { readMemberCard } from './memberCard.js';
 import { fileReport } from './reports.js';
 import { acknowledgeWarning, readSanction } from './sanctions.js';
-import { reportFields, sanction, seats, serial } from './schemas.js';
+import { reportFields, sanction, seats } from './schemas.js';
 
 const aboutOthers = (app, services) => {
   app.get(

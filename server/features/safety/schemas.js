@@ -11,11 +11,10 @@ import {
   id,
   instant,
   nullable,
+  serial,
   shape,
   text,
 } from '../../platform/schemas.js';
-
-export const serial = { type: 'string', pattern: '^\\d{1,15}$' };
 
 export const reason = choice(REPORT_REASONS);
 
