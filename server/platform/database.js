@@ -1,10 +1,13 @@
 import pg from 'pg';
+import { parse as parseArray } from 'postgres-array';
 import { createLookUps } from './lookUps.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 12_000;
 const LOCK_TIMEOUT_MS = 5000;
 const SILENCE_TIMEOUT_MS = 30_000;
+
+const TEXT_ARRAY = 1009;
 
 const SESSION_SETTINGS = [
   'TimeZone=UTC',
@@ -17,7 +20,8 @@ const SESSION_SETTINGS = [
 // A calendar date has no time zone; pg would otherwise give it the process's.
 pg.types.setTypeParser(pg.types.builtins.DATE, day => day);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-// Several times quicker than pg's own parser, which also reads years before Christ.
+// Both are several times quicker than pg's own parsers. Its dates may also be before Christ.
+pg.types.setTypeParser(TEXT_ARRAY, parseArray);
 pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text));
 
 export const createPool = (databaseUrl, { size, log }) => {

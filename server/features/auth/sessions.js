@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { DAY } from '@genchi/domain/time';
 import { closeSockets, sessionRoom, userRoom } from '../../platform/live.js';
+import { sharedSelect } from '../../platform/lookUps.js';
 import { ACCOUNT_COLUMNS } from '../profile/account.js';
 
 const SESSION_LIFETIME = 365 * DAY;
@@ -21,15 +22,15 @@ export const openSession = async ({ db, clock }, userId) => {
   return token;
 };
 
-const FIND_SESSION_ACCOUNT = `
-  SELECT place, account.*
-  FROM unnest($1::bytea[], $2::timestamptz[]) WITH ORDINALITY AS asked (hash, now, place), LATERAL (
-    SELECT sessions.id AS session_id, ${ACCOUNT_COLUMNS}
-    FROM sessions JOIN users ON users.id = sessions.user_id
-    WHERE token_hash = hash AND expires_at > now AND status NOT IN ('banned', 'deleted') LIMIT 1) account`;
+const FIND_SESSION_ACCOUNT = sharedSelect(
+  ['bytea', 'timestamptz'],
+  `SELECT sessions.id AS session_id, ${ACCOUNT_COLUMNS}
+   FROM sessions JOIN users ON users.id = sessions.user_id
+   WHERE token_hash = $1 AND expires_at > $2 AND status NOT IN ('banned', 'deleted')`,
+);
 
-export const findSessionAccount = ({ db, clock }, token) =>
-  db.lookUp(FIND_SESSION_ACCOUNT, [hashToken(token), clock.now()]);
+export const findSessionAccount = async ({ db, clock }, token) =>
+  (await db.lookUp(FIND_SESSION_ACCOUNT, [hashToken(token), clock.now()]))[0];
 
 export const closeSession = async (services, { id, sessionId }) => {
   await services.db.run('DELETE FROM sessions WHERE user_id = $1 AND id = $2', [

@@ -1,4 +1,5 @@
 import { Refusal } from '@genchi/domain/errors';
+import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 import { readableChannels } from './access.js';
 import { MESSAGE_COLUMNS, presentMessage } from './messages.js';
@@ -20,20 +21,23 @@ export const rosterFor = viewerId => `LATERAL (
 // With nobody hidden there are no gaps, so a page is a known range of seqs whichever plan is chosen.
 const REACH = `CASE WHEN hidden_ids IS NULL THEN ${PAGE_SIZE + 1} ELSE last_seq END`;
 
-const pageWhere = range => `
+const pageWhere = range =>
+  sharedSelect(
+    ['uuid', 'uuid', 'timestamptz', 'bigint'],
+    `
   SELECT last_seq, is_read_only, expires_at, revision, people,
     (SELECT coalesce(json_agg(page), '[]') FROM (
        SELECT ${MESSAGE_COLUMNS}, CASE WHEN user_id = $2 THEN client_id END AS "clientId"
        FROM messages WHERE channel_id = $1 AND (user_id = ANY (hidden_ids)) IS NOT TRUE
        AND ${range} LIMIT ${PAGE_SIZE + 1}) page) AS rows
-  FROM ${readableChannels('$2', '$3')} channel, ${rosterFor('$2')} WHERE id = $1`;
+  FROM ${readableChannels('$2', '$3')} channel, ${rosterFor('$2')} WHERE id = $1`,
+    PAGES_AT_ONCE,
+  );
 
 const OLDER = pageWhere(
-  `seq < $4::bigint AND seq >= least($4, last_seq + 1) - ${REACH} ORDER BY seq DESC`,
+  `seq < $4 AND seq >= least($4, last_seq + 1) - ${REACH} ORDER BY seq DESC`,
 );
-const NEWER = pageWhere(
-  `seq > $4::bigint AND seq <= $4 + ${REACH} ORDER BY seq`,
-);
+const NEWER = pageWhere(`seq > $4 AND seq <= $4 + ${REACH} ORDER BY seq`);
 
 /** Newest first, from the end or from `before`; or oldest first from `after`. A cursor goes on the same way. */
 export const readHistory = async (
@@ -45,7 +49,7 @@ export const readHistory = async (
   const [isForward, fromSeq] = cursor
     ? readCursor(cursor, ['boolean', 'integer'])
     : [after !== undefined, after ?? before];
-  const found = await db.one(isForward ? NEWER : OLDER, [
+  const [found] = await db.lookUp(isForward ? NEWER : OLDER, [
     channelId,
     userId,
     clock.now(),

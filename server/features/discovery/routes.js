@@ -11,13 +11,15 @@ import {
 } from '../../platform/schemas.js';
 import { groupSchema } from '../groups/groupViews.js';
 import { listedEventSchema } from '../search/eventViews.js';
-import { readEventDetail } from './eventDetail.js';
+import { createEventDetailReader } from './eventDetail.js';
 import { requestRoutes } from './requestRoutes.js';
 import { readSections } from './sections.js';
 import { shareRoutes } from './share/routes.js';
 import { unwatchEvent, watchEvent } from './watches.js';
 
 export const routes = (app, services) => {
+  const readEventDetail = createEventDetailReader(services);
+
   requestRoutes(app, services);
   shareRoutes(app, services);
 
@@ -55,7 +57,12 @@ export const routes = (app, services) => {
         },
       },
     },
-    request => readEventDetail(services, request.user.id, request.params.id),
+    async ({ user, params }, reply) => {
+      const body = await readEventDetail(user.id, params.id, detail =>
+        reply.serialize(detail),
+      );
+      return reply.type('application/json; charset=utf-8').send(body);
+    },
   );
 
   app.put(

@@ -5,20 +5,24 @@ import {
   EVENT_SUMMARY_COLUMNS,
   eventSummaryOf,
 } from '../../platform/eventSummaries.js';
+import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
 export { groupSchema } from './schemas.js';
 
 // In every query here, $1 is the viewer.
 
-const IS_VISIBLE =
+export const IS_VISIBLE =
   'groups.id NOT IN (SELECT group_id FROM hidden_groups WHERE viewer_id = $1)';
 
-const seatAt = eventId => `
+export const seatAt = eventId => `
   SELECT group_id FROM memberships
   WHERE user_id = $1 AND event_id = ${eventId} AND state = 'joined' AND NOT group_cancelled`;
 
-const groupColumns = eventId => `
+export const reservationAt = eventId => `
+  SELECT group_id FROM reservations WHERE user_id = $1 AND event_id = ${eventId} AND state = 'pending'`;
+
+export const groupColumns = eventId => `
   groups.id, groups.event_id, starter_id, part, meet_at, meet_spot, note, capacity, member_count,
   reserved_count, status, cancel_reason, deadline_at, joins_close_at, confirmed_at, closed_at,
   groups.created_at, list_rank,
@@ -28,12 +32,11 @@ const groupColumns = eventId => `
       AND user_id <> ALL (ARRAY(SELECT user_id FROM hidden_people WHERE viewer_id = $1))
     ORDER BY join_order)) AS members,
   (${seatAt(eventId)}) AS seat_group_id,
-  (SELECT group_id FROM reservations
-   WHERE user_id = $1 AND event_id = ${eventId} AND state = 'pending') AS reserved_group_id,
+  (${reservationAt(eventId)}) AS reserved_group_id,
   mine.plans_changed, mine.pay_by, mine.id IS NOT NULL AS is_member,
   (SELECT state FROM payments WHERE payments.id = mine.payment_id) AS payment_state`;
 
-const MY_SEAT = `memberships mine
+export const MY_SEAT = `memberships mine
   ON mine.group_id = groups.id AND mine.user_id = $1 AND mine.state = 'joined'`;
 
 const GROUPS_WITH_EVENTS = `
@@ -56,7 +59,7 @@ const seatOf = (row, now) => ({
   leaveOutcome: leaveOutcome(row, row, now),
 });
 
-const present = (row, now) => {
+const presentGroup = (row, now) => {
   const starter = row.members.find(member => member.id === row.starterId);
   return {
     id: row.id,
@@ -88,11 +91,11 @@ const present = (row, now) => {
   };
 };
 
-const readViews = async ({ db, clock }, query, values) => {
-  const rows = await db.all(query, values);
-  const now = clock.now();
-  return rows.map(row => present(row, now));
-};
+export const presentGroups = (rows, now) =>
+  rows.map(row => presentGroup(row, now));
+
+const readViews = async ({ db, clock }, query, values) =>
+  presentGroups(await db.all(query, values), clock.now());
 
 const ANY_GROUP = `${GROUPS_WITH_EVENTS} WHERE groups.id = $2`;
 const ONE_GROUP = `${ANY_GROUP} AND ${IS_VISIBLE}`;
@@ -121,49 +124,28 @@ export const readGroups = (services, viewerId, groupIds) =>
     [viewerId, groupIds],
   );
 
-const EVENT_GROUPS = `
-  SELECT ${groupColumns('$2')} FROM (
-    SELECT *, true AS is_own FROM groups
-    WHERE id = (${seatAt('$2')}) AND part = coalesce($3, part) AND $6::uuid IS NULL
-    UNION ALL (
-      SELECT *, false FROM groups
-      WHERE event_id = $2 AND (list_rank, meet_at, id) > ($4, $5, $6) AND status <> 'cancelled'
-        AND part = coalesce($3, part) AND id IS DISTINCT FROM (${seatAt('$2')}) AND ${IS_VISIBLE}
-      ORDER BY list_rank, meet_at, id LIMIT ${PAGE_SIZE + 1})
-  ) groups LEFT JOIN ${MY_SEAT} AND mine.event_id = $2 AND NOT mine.group_cancelled
-  ORDER BY is_own DESC, list_rank, meet_at, groups.id`;
-
-/** The viewer's own group first, then those closest to confirming. Cancelled groups are left out. */
-export const listEventGroups = async (
-  services,
-  { viewerId, eventId, part, cursor },
-) => {
-  const [rank, meetAt, id] = readCursor(cursor, ['integer', 'instant', 'id']);
-  const groups = await readViews(services, EVENT_GROUPS, [
-    viewerId,
-    eventId,
-    part,
-    rank ?? 0,
-    meetAt,
-    id,
-  ]);
-  return toPage(groups, group => [group.listRank, group.meetAt, group.id]);
-};
+const myGroupsWhere = range =>
+  sharedSelect(
+    ['uuid', 'timestamptz', 'uuid'],
+    `${GROUPS_WITH_EVENTS} WHERE mine.id IS NOT NULL AND ${range} LIMIT ${PAGE_SIZE + 1}`,
+    PAGES_AT_ONCE,
+  );
 
 const MY_GROUPS = {
-  upcoming: `${GROUPS_WITH_EVENTS} WHERE mine.id IS NOT NULL AND closed_at IS NULL
-    AND (meet_at, groups.id) > (coalesce($2::timestamptz, '-infinity'), $3)
-    ORDER BY meet_at, groups.id LIMIT ${PAGE_SIZE + 1}`,
-  past: `${GROUPS_WITH_EVENTS} WHERE mine.id IS NOT NULL AND closed_at IS NOT NULL
-    AND (meet_at, groups.id) < (coalesce($2::timestamptz, 'infinity'), $3)
-    ORDER BY meet_at DESC, groups.id DESC LIMIT ${PAGE_SIZE + 1}`,
+  upcoming: myGroupsWhere(`closed_at IS NULL
+    AND (meet_at, groups.id) > (coalesce($2, '-infinity'), $3) ORDER BY meet_at, groups.id`),
+  past: myGroupsWhere(`closed_at IS NOT NULL
+    AND (meet_at, groups.id) < (coalesce($2, 'infinity'), $3) ORDER BY meet_at DESC, groups.id DESC`),
 };
 
 /** A group is past once it is cancelled or completed. */
-export const listMyGroups = async (services, userId, { when, cursor }) => {
-  const groups = await readViews(services, MY_GROUPS[when], [
+export const listMyGroups = async ({ db, clock }, userId, { when, cursor }) => {
+  const rows = await db.lookUp(MY_GROUPS[when], [
     userId,
     ...readCursor(cursor, ['instant', 'id']),
   ]);
-  return toPage(groups, group => [group.meetAt, group.id]);
+  return toPage(presentGroups(rows, clock.now()), group => [
+    group.meetAt,
+    group.id,
+  ]);
 };

@@ -7,12 +7,8 @@ import {
   pageOf,
   shape,
 } from '../../platform/schemas.js';
-import {
-  listEventGroups,
-  listMyGroups,
-  readGroup,
-  readGroupJustLeft,
-} from './groupViews.js';
+import { listEventGroups } from './eventGroups.js';
+import { listMyGroups, readGroup, readGroupJustLeft } from './groupViews.js';
 import { joinRoutes } from './joinRoutes.js';
 import { cancelOwnGroup, leaveGroup } from './leaving.js';
 import { groupSchema } from './schemas.js';

@@ -1,18 +1,25 @@
 import { DAY } from '@genchi/domain/time';
 import { announceChange } from '../../platform/live.js';
+import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 import { presentNotice } from './wording.js';
 
 const NOTICE_RETENTION = 90 * DAY;
 
+const INBOX = sharedSelect(
+  ['uuid', 'bigint'],
+  `SELECT id, kind, details, created_at, read_at,
+     (SELECT count(*) FROM notices WHERE user_id = $1 AND read_at IS NULL) AS unread_count
+   FROM notices WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT ${PAGE_SIZE + 1}`,
+  PAGES_AT_ONCE,
+);
+
 export const listNotices = async (services, user, cursor) => {
   const [before] = readCursor(cursor, ['bigint']);
-  const rows = await services.db.all(
-    `SELECT id, kind, details, created_at, read_at,
-       (SELECT count(*) FROM notices WHERE user_id = $1 AND read_at IS NULL) AS unread_count
-     FROM notices WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT ${PAGE_SIZE + 1}`,
-    [user.id, before ?? Number.MAX_SAFE_INTEGER],
-  );
+  const rows = await services.db.lookUp(INBOX, [
+    user.id,
+    before ?? Number.MAX_SAFE_INTEGER,
+  ]);
   const { items, nextCursor } = toPage(rows, notice => [notice.id]);
   return {
     items: items.map(notice => presentNotice(services, notice, user.language)),

@@ -1,13 +1,10 @@
 import { PAYMENT_MOVES } from '@genchi/domain/payments';
-import {
-  EVENT_SUMMARY_COLUMNS,
-  eventSummaryOf,
-} from '../../platform/eventSummaries.js';
+import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
 const paymentsWith = (...columns) => `
   SELECT payments.id, user_id, event_id, group_id, amount_yen, state, reason, next_step, refund,
-    provider_intent_id, payments.created_at, updated_at, ${[EVENT_SUMMARY_COLUMNS, ...columns]}
+    provider_intent_id, payments.created_at, updated_at, ${['title, venue_name, starts_at', ...columns]}
   FROM payments LEFT JOIN events ON events.id = event_id`;
 
 const FOR_MEMBER = paymentsWith();
@@ -32,7 +29,12 @@ const present = row => ({
   userId: row.userId,
   member: row.member,
   groupId: row.groupId,
-  event: row.eventId && eventSummaryOf(row),
+  event: row.eventId && {
+    id: row.eventId,
+    title: row.title,
+    venueName: row.venueName,
+    startsAt: row.startsAt,
+  },
   amountYen: row.amountYen,
   providerIntentId: row.providerIntentId,
   state: row.state,
@@ -51,13 +53,17 @@ export const readPaymentView = async ({ db }, paymentId) =>
   present(await db.one(`${FOR_OPERATOR} WHERE payments.id = $1`, [paymentId]));
 
 const historyFrom = payments => {
-  const query = `${payments}
+  const page = sharedSelect(
+    ['uuid', 'timestamptz', 'uuid'],
+    `${payments}
     WHERE user_id = $1 AND state IS NOT NULL AND event_id IS NOT NULL
       AND (payments.created_at, payments.id) < ($2, $3)
-    ORDER BY payments.created_at DESC, payments.id DESC LIMIT ${PAGE_SIZE + 1}`;
+    ORDER BY payments.created_at DESC, payments.id DESC LIMIT ${PAGE_SIZE + 1}`,
+    PAGES_AT_ONCE,
+  );
   return async ({ db }, userId, cursor) => {
     const [createdAt, id] = readCursor(cursor, ['instant', 'id']);
-    const rows = await db.all(query, [userId, createdAt ?? 'infinity', id]);
+    const rows = await db.lookUp(page, [userId, createdAt ?? 'infinity', id]);
     return toPage(rows.map(present), row => [row.createdAt, row.id]);
   };
 };

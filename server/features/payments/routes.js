@@ -7,7 +7,6 @@ import {
 import {
   boolean,
   choice,
-  eventSummary,
   id,
   idParams,
   instant,
@@ -30,7 +29,9 @@ const payment = shape({
   id,
   userId: nullable(id),
   groupId: nullable(id),
-  event: nullable(eventSummary),
+  event: nullable(
+    shape({ id, title: text, venueName: text, startsAt: instant }),
+  ),
   amountYen: integer,
   providerIntentId: nullable(text),
   state: nullable(choice(PAYMENT_STATES)),
