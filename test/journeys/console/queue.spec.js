@@ -1,7 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
+import { PAGE_SIZE } from '../../../server/platform/paging.js';
 import { formGroup } from '../../support/groups.js';
 import { signUp, signUpOperator } from '../../support/people.js';
-import { addPhoto, decide, report, say } from '../../support/safety.js';
+import {
+  addPhoto,
+  decide,
+  readAll,
+  report,
+  say,
+  signUpSeveral,
+} from '../../support/safety.js';
 import { expect, test } from '../support/fixtures.js';
 import { press } from './steps.js';
 
@@ -71,6 +79,30 @@ test('Skip goes round the queue, and asks before it drops a note', async ({
   await desk.keyboard.press('s');
   await expect(person).toHaveText('First');
   expect((await operator.must.get('/operator/reports')).items).toHaveLength(2);
+});
+
+test("Skip goes on past the queue's first page, and from a bookmarked case", async ({
+  server,
+  openConsole,
+}) => {
+  const members = await signUpSeveral(server, PAGE_SIZE + 2);
+  await Promise.all(
+    members.map((member, at) => report(members.at(at - 1), member)),
+  );
+  const operator = await signUpOperator(server);
+  const queue = await readAll(operator, '/operator/cases');
+  const caseAt = place => `/queue/${queue[place].person.id}`;
+  const desk = await openConsole({ operator, path: caseAt(PAGE_SIZE - 1) });
+  const skipTo = async place => {
+    await expect(desk.getByRole('radiogroup')).toBeFocused();
+    await press(desk, 'Skip for now');
+    await expect(desk).toHaveURL(`/console${caseAt(place)}`);
+  };
+
+  await skipTo(PAGE_SIZE);
+  await desk.reload();
+  await skipTo(PAGE_SIZE + 1);
+  await skipTo(0);
 });
 
 test('a message, a note and a photo are removed, and the case stays open', async ({

@@ -131,6 +131,7 @@ export const walkConsole = async ({ server, openConsole }, look) => {
   for (const list of [...LISTS, 'members']) {
     await show(list, list);
   }
+  await show('case', `queue/${member.id}`);
   await show('member', `members/${member.id}`);
   await show('event', `events/${event.id}`);
   await show('event-cancel', `events/${event.id}`, press('.danger', 'dialog'));

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { useNavigate, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { Badge } from '../../../components/common/Badge.jsx';
 import { Button } from '../../../components/common/Button.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { MemberStatus } from '../../../components/common/Person.jsx';
 import { Loaded } from '../../../components/common/States.jsx';
-import { refreshOverview } from '../../../hooks/useOverview.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { fetchOpenReports } from '../../../services/patrol.js';
 import { ActionPanel } from '../components/ActionPanel.jsx';
@@ -13,8 +12,8 @@ import { History } from '../components/History.jsx';
 import { Flag, WaitingAge } from '../components/Labels.jsx';
 import { OpenReports } from '../components/OpenReports.jsx';
 import { Standing } from '../components/Standing.jsx';
-import { nextCasePath, useCases } from '../hooks/useCases.js';
 import { useMember } from '../hooks/useMember.js';
+import { useNextCase } from '../hooks/useNextCase.js';
 
 const CaseLabels = ({ member }) => {
   const { t } = useTranslation('queue');
@@ -34,21 +33,11 @@ const CaseLabels = ({ member }) => {
 
 const Case = ({ userId }) => {
   const { t } = useTranslation('queue');
-  const navigate = useNavigate();
-  const cases = useCases();
   const member = useMember(userId);
   const reports = usePagedList(['members', userId, 'reports'], cursor =>
     fetchOpenReports(userId, cursor),
   );
-
-  const nextPath = nextCasePath(userId, cases.data);
-
-  // The closed case is not read again, since every read of it goes in the audit log.
-  const moveOn = async () => {
-    refreshOverview();
-    const { data: stillOpen } = await cases.refetch();
-    await navigate(nextCasePath(userId, cases.data, stillOpen));
-  };
+  const next = useNextCase(userId, member.data?.hasOpenCase);
 
   if (!member.data) {
     return (
@@ -67,7 +56,11 @@ const Case = ({ userId }) => {
           <Button variant="plain" to={`/members/${userId}`}>
             {t('standing.more')}
           </Button>
-          <Button variant="secondary" to={nextPath}>
+          <Button
+            variant="secondary"
+            busy={next.isSkipping}
+            onClick={next.skip}
+          >
             {t(member.data.hasOpenCase ? 'skip' : 'next')}
           </Button>
         </>
@@ -84,8 +77,8 @@ const Case = ({ userId }) => {
               <ActionPanel
                 member={member.data}
                 reports={shown}
-                onClosed={moveOn}
-                onSkip={() => navigate(nextPath)}
+                onClosed={next.moveOn}
+                onSkip={next.skip}
               />
               <History userId={userId} />
             </div>
