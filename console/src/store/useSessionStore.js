@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { queryClient } from '../services/queryClient.js';
+import { useLastFiltersStore } from './useLastFiltersStore.js';
 
 const SIGNED_OUT = { token: null, operator: null };
 
@@ -10,5 +11,6 @@ export const useSessionStore = create(
 
 export const forgetSession = () => {
   useSessionStore.setState(SIGNED_OUT);
+  useLastFiltersStore.setState({}, true);
   queryClient.clear();
 };

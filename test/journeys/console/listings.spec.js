@@ -1,6 +1,6 @@
 import { HOUR, japanDay } from '@genchi/domain/time';
 import iconv from 'iconv-lite';
-import { eveningIn } from '../../support/events.js';
+import { eveningIn, listEvent } from '../../support/events.js';
 import { feeStates, formGroup } from '../../support/groups.js';
 import { signUpOperator } from '../../support/people.js';
 import {
@@ -79,6 +79,37 @@ test('an operator lists, edits, cancels and copies an all-nighter', async ({
     /Castle Hall.*25:00Listed/,
     /Bay Dome.*25:00Listed/,
   ]);
+});
+
+test('the back arrow returns to the list as it was filtered', async ({
+  server,
+  openConsole,
+}) => {
+  const [operator] = await Promise.all([
+    signUpOperator(server),
+    listEvent(server, { title: 'Night Parade', area: 'osaka' }),
+    listEvent(server, { title: 'Night Market', area: 'tokyo' }),
+    listEvent(server, { title: 'Morning Call', area: 'osaka' }),
+  ]);
+  const page = await openConsole({ operator, path: '/events' });
+  const rows = page.locator('tbody tr');
+  await page.getByLabel('Area').selectOption('Osaka');
+  await page.getByRole('searchbox').fill('night');
+  await expect(rows).toHaveText([/Night Parade/]);
+
+  await press(page, 'Night Parade');
+  await press(page, 'Edit');
+  await page.getByRole('heading', { name: 'Edit event' }).waitFor();
+  await press(page, 'Back');
+  await page.getByRole('region', { name: 'Listing' }).waitFor();
+  await press(page, 'Back');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('night');
+  await expect(page.getByLabel('Area')).toHaveValue('osaka');
+  await expect(rows).toHaveText([/Night Parade/]);
+
+  await press(page, 'Events');
+  await expect(rows).toHaveCount(3);
 });
 
 test('300 dates come in from a workbook, a Shift_JIS CSV and pasted cells', async ({

@@ -1,16 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { IoChevronBack } from 'react-icons/io5';
+import { useLastFiltersStore } from '../../store/useLastFiltersStore.js';
 import { IconButton } from './Button.jsx';
 
-/** `back` is the address of the list that this page belongs to. */
+/** `back` is the path of the list that this page belongs to, which reopens with the filters it had. */
 export const Page = ({ title, lead, back, actions, children }) => {
   const { t } = useTranslation();
+  const search = useLastFiltersStore(filters => filters[back]);
   return (
     <main className="page">
       <title>{`${title} · ${t('product')} ${t('console')}`}</title>
       <header className="page-header">
         {back && (
-          <IconButton to={back} icon={IoChevronBack} label={t('back')} />
+          <IconButton
+            to={{ pathname: back, search }}
+            icon={IoChevronBack}
+            label={t('back')}
+          />
         )}
         <div className="page-title">
           <h1>{title}</h1>
