@@ -27,6 +27,8 @@ export const useFormat = () => {
       const [unit, amount] = ageInUnits(serverNow() - new Date(since));
       return t(`age.${unit}`, { count: Math.max(1, Math.floor(amount)) });
     },
+    // Someone who has yet to sign up has only an address.
+    name: ({ nickname, email }) => nickname ?? email ?? t('deletedUser'),
     area: area => areaName(area, language),
     category: category => categoryName(category, language),
     error: error => errorMessage(error, language),

@@ -71,6 +71,20 @@
   }
 }
 
+.names {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--xs);
+  padding: 0;
+  list-style: none;
+  li {
+    padding: 1px 10px;
+    border-radius: var(--radius-small);
+    background: var(--fill);
+    font-size: var(--size-caption);
+  }
+}
+
 .badge {
   display: inline-block;
   padding: 2px 10px;

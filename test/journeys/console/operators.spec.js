@@ -1,6 +1,8 @@
-import { listEvent } from '../../support/events.js';
+import { japanDay } from '@genchi/domain/time';
+import { eveningIn, listEvent } from '../../support/events.js';
 import { feeStates, formGroup, join } from '../../support/groups.js';
 import { signUp, signUpOperator } from '../../support/people.js';
+import { noticeKindsOf } from '../../support/safety.js';
 import { expect, test } from '../support/fixtures.js';
 import { expectToast, fill, press } from './steps.js';
 
@@ -65,6 +67,36 @@ test('a fee is refunded by hand, and markup stays text all the way', async ({
     markup,
   );
   await expect(page.locator('main img, main i')).toHaveCount(0);
+});
+
+test('one request is listed and another declined, and the member hears of both', async ({
+  server,
+  openConsole,
+}) => {
+  const [member, operator] = await Promise.all([
+    signUp(server),
+    signUpOperator(server),
+  ]);
+  const day = japanDay(eveningIn(server, 5));
+  await member.must.post('/listing-requests', {
+    title: 'Night Parade',
+    area: 'osaka',
+    day,
+  });
+  await member.must.post('/listing-requests', { title: 'A rumour' });
+  const page = await openConsole({ operator, path: '/requests' });
+
+  await press(page.getByRole('row', { name: 'A rumour' }), 'Decline');
+  await press(page.getByRole('dialog'), 'Decline');
+  await expect(page.locator('tbody tr')).toHaveText([/Night Parade/]);
+  await press(page, 'List it');
+  await fill(page, { Venue: 'Harbour Arena', Starts: '18:00', Ends: '21:00' });
+  await press(page, 'List event');
+
+  await expect(page.getByText('No requests are waiting')).toBeVisible();
+  await expect
+    .poll(() => noticeKindsOf(member))
+    .toEqual(['request_listed', 'request_declined']);
 });
 
 test('aliases survive a stray Escape, and are saved', async ({

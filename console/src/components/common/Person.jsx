@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IoPerson } from 'react-icons/io5';
 import { Link } from 'react-router';
+import { useFormat } from '../../hooks/useFormat.js';
 import { Badge } from './Badge.jsx';
 
 const STATUS_TONES = {
@@ -23,11 +24,11 @@ export const Avatar = ({ person, large }) => (
 
 /** An avatar and nickname that lead to the member's page, or to `to`. */
 export const PersonLink = ({ person, to = `/members/${person.id}` }) => {
-  const { t } = useTranslation();
+  const format = useFormat();
   return (
     <Link className="person" to={to}>
       <Avatar person={person} />
-      {person.nickname ?? t('deletedUser')}
+      {format.name(person)}
     </Link>
   );
 };

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { Banner } from './Banner.jsx';
-import { Button } from './Button.jsx';
+import { NextPage } from './Paging.jsx';
 import { Loaded } from './States.jsx';
 
 /**
@@ -34,27 +33,6 @@ export const Table = ({ columns, rows, rowKey = row => row.id, linked }) => (
     </table>
   </div>
 );
-
-export const ShowMore = props => {
-  const { t } = useTranslation();
-  return (
-    <div className="row centred">
-      <Button variant="secondary" {...props}>
-        {t('showMore')}
-      </Button>
-    </div>
-  );
-};
-
-/** Ends a `usePagedList` list that has more to show. */
-export const NextPage = ({ query, small }) =>
-  query.hasNextPage && (
-    <ShowMore
-      small={small}
-      busy={query.isFetchingNextPage}
-      onClick={() => query.fetchNextPage()}
-    />
-  );
 
 /** A table over a `usePagedList` query, with its loading, error and `empty` states. */
 export const PagedTable = ({ query, empty, ...table }) => {

@@ -25,20 +25,6 @@
   }
 }
 
-.names {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--xs);
-  padding: 0;
-  list-style: none;
-  li {
-    padding: 1px 10px;
-    border-radius: var(--radius-small);
-    background: var(--fill);
-    font-size: var(--size-caption);
-  }
-}
-
 .impact {
   display: grid;
   grid-template-columns: 1fr 1fr;

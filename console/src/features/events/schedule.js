@@ -8,6 +8,7 @@ import {
   parseTypedDay,
 } from '@genchi/domain/typedDates';
 import { array, object, string } from 'yup';
+import { serverNow } from '../../services/api.js';
 
 // Forms show an event as a day and two times on Japan's clock, where the API has two instants.
 
@@ -42,6 +43,8 @@ export const scheduleOf = ({ startsAt, endsAt }) => {
     formatClock(new Date(instant) - startOfJapanDay(day));
   return { day, start: clockAt(startsAt), end: clockAt(endsAt) };
 };
+
+export const hasEnded = event => new Date(event.endsAt) < serverNow();
 
 export const withInstants = ({ day, start, end, ...details }) => ({
   ...details,

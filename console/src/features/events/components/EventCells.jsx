@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/common/Badge.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
-import { serverNow } from '../../../services/api.js';
-import { scheduleOf } from '../schedule.js';
+import { hasEnded, scheduleOf } from '../schedule.js';
 
 export const EventTime = ({ event }) => {
   const { t } = useTranslation('events');
@@ -23,8 +22,6 @@ export const EventPlace = ({ event }) => {
   );
 };
 
-export const hasEnded = event => new Date(event.endsAt) < serverNow();
-
 export const EventStatus = ({ event }) => {
   const { t } = useTranslation('events');
   if (event.cancelledAt) {
@@ -36,14 +33,3 @@ export const EventStatus = ({ event }) => {
     <Badge tone="success">{t('status.listed')}</Badge>
   );
 };
-
-export const Names = ({ names }) =>
-  names.length === 0 ? (
-    '—'
-  ) : (
-    <ul className="names">
-      {names.map(name => (
-        <li key={name}>{name}</li>
-      ))}
-    </ul>
-  );

@@ -5,12 +5,13 @@ import { IoCopyOutline, IoCreateOutline } from 'react-icons/io5';
 import { Button } from '../../../components/common/Button.jsx';
 import { Card } from '../../../components/common/Card.jsx';
 import { Facts } from '../../../components/common/Facts.jsx';
+import { Names } from '../../../components/common/Names.jsx';
 import { NoteDialog } from '../../../components/common/NoteDialog.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { Loaded } from '../../../components/common/States.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { cancelEvent } from '../../../services/events.js';
-import { EventStatus, EventTime, Names } from '../components/EventCells.jsx';
+import { EventStatus, EventTime } from '../components/EventCells.jsx';
 import { Impact } from '../components/Impact.jsx';
 import { useListing } from '../hooks/useListing.js';
 

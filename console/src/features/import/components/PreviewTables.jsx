@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { Badge } from '../../../components/common/Badge.jsx';
 import { Card } from '../../../components/common/Card.jsx';
-import { ShowMore, Table } from '../../../components/common/Table.jsx';
+import { Names } from '../../../components/common/Names.jsx';
+import { ShowMore } from '../../../components/common/Paging.jsx';
+import { Table } from '../../../components/common/Table.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
-import {
-  EventPlace,
-  EventTime,
-  hasEnded,
-  Names,
-} from '../../events/components/EventCells.jsx';
+import { EventPlace, EventTime } from '../../events/components/EventCells.jsx';
+import { hasEnded } from '../../events/schedule.js';
 
 const ROWS_AT_A_TIME = 100;
 

@@ -4,13 +4,13 @@ import { useParams } from 'react-router';
 import { Button } from '../../../components/common/Button.jsx';
 import { Card } from '../../../components/common/Card.jsx';
 import { Facts } from '../../../components/common/Facts.jsx';
+import { Names } from '../../../components/common/Names.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { Avatar, PersonLink } from '../../../components/common/Person.jsx';
 import { Loaded } from '../../../components/common/States.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { fetchMemberPayments } from '../../../services/payments.js';
-import { Names } from '../../events/components/EventCells.jsx';
 import { PaymentTable } from '../../payments/components/PaymentTable.jsx';
 import { ActionPanel } from '../../queue/components/ActionPanel.jsx';
 import { History } from '../../queue/components/History.jsx';
@@ -56,6 +56,7 @@ const Profile = ({ member }) => {
 
 export const MemberPage = () => {
   const { t } = useTranslation('members');
+  const format = useFormat();
   const { userId } = useParams();
   const query = useMember(userId);
   const payments = usePagedList(['members', userId, 'payments'], cursor =>
@@ -72,7 +73,7 @@ export const MemberPage = () => {
   return (
     <Page
       key={userId}
-      title={member.nickname ?? member.email ?? t('deletedUser')}
+      title={format.name(member)}
       lead={<AccountBadges member={member} />}
       back="/members"
       actions={

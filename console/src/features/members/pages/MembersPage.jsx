@@ -15,11 +15,7 @@ import { AccountBadges } from '../components/AccountBadges.jsx';
 const columnsIn = (t, format) => [
   {
     header: t('field.nickname'),
-    cell: member => (
-      <PersonLink
-        person={{ ...member, nickname: member.nickname ?? member.email }}
-      />
-    ),
+    cell: member => <PersonLink person={member} />,
   },
   { header: t('field.email'), cell: ({ email }) => email ?? '—' },
   {

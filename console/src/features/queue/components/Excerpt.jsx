@@ -12,14 +12,14 @@ const NEIGHBOURS_IN_VIEW = 2;
 const MemberMessage = ({ message, report }) => {
   const { t } = useTranslation('queue');
   const format = useFormat();
-  const { id, nickname, party, text, sentAt } = message;
+  const { id, party, text, sentAt } = message;
   const isReported = id === report.messageId;
   const isLive = report.liveMessageIds.includes(id);
   return (
     <li className={`line ${party}`} aria-current={isReported || undefined}>
       <div>
         <div className="row">
-          <strong>{nickname ?? t('deletedUser')}</strong>
+          <strong>{format.name(message)}</strong>
           <span className="caption">{format.time(sentAt, 'dateTime')}</span>
           {party === 'reporter' && <Badge>{t('evidence.reporter')}</Badge>}
           {isReported && <mark>{t('evidence.reported')}</mark>}

@@ -3,7 +3,7 @@ import { Link } from 'react-router';
 import { Badge } from '../../../components/common/Badge.jsx';
 import { Card } from '../../../components/common/Card.jsx';
 import { Loaded } from '../../../components/common/States.jsx';
-import { NextPage } from '../../../components/common/Table.jsx';
+import { NextPage } from '../../../components/common/Paging.jsx';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { fetchHistory } from '../../../services/patrol.js';

@@ -6,7 +6,7 @@ import {
   PersonLink,
 } from '../../../components/common/Person.jsx';
 import { EmptyState } from '../../../components/common/States.jsx';
-import { NextPage } from '../../../components/common/Table.jsx';
+import { NextPage } from '../../../components/common/Paging.jsx';
 import { ReportCard } from './ReportCard.jsx';
 
 export const OpenReports = ({ query, member }) => {

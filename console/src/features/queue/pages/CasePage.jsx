@@ -5,6 +5,7 @@ import { Button } from '../../../components/common/Button.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { MemberStatus } from '../../../components/common/Person.jsx';
 import { Loaded } from '../../../components/common/States.jsx';
+import { useFormat } from '../../../hooks/useFormat.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { fetchOpenReports } from '../../../services/patrol.js';
 import { ActionPanel } from '../components/ActionPanel.jsx';
@@ -33,6 +34,7 @@ const CaseLabels = ({ member }) => {
 
 const Case = ({ userId }) => {
   const { t } = useTranslation('queue');
+  const format = useFormat();
   const member = useMember(userId);
   const reports = usePagedList(['members', userId, 'reports'], cursor =>
     fetchOpenReports(userId, cursor),
@@ -48,7 +50,7 @@ const Case = ({ userId }) => {
   }
   return (
     <Page
-      title={member.data.nickname ?? member.data.email ?? t('deletedUser')}
+      title={format.name(member.data)}
       lead={<CaseLabels member={member.data} />}
       back="/queue"
       actions={

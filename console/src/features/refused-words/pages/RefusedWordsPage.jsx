@@ -8,7 +8,7 @@ import { TextField } from '../../../components/common/Fields.jsx';
 import { Form, FormActions } from '../../../components/common/Form.jsx';
 import { Page } from '../../../components/common/Page.jsx';
 import { EmptyState, Loaded } from '../../../components/common/States.jsx';
-import { NextPage } from '../../../components/common/Table.jsx';
+import { NextPage } from '../../../components/common/Paging.jsx';
 import { Tag } from '../../../components/common/Tag.jsx';
 import { useAction } from '../../../hooks/useAction.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';

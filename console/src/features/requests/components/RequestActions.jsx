@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button.jsx';
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog.jsx';
-import { useAction } from '../../../hooks/useAction.js';
+import { ConfirmButton } from '../../../components/common/ConfirmButton.jsx';
 import { declineListingRequest } from '../../../services/listingRequests.js';
 
 const prefilledEventForm = ({ id: requestId, title, area, day }) =>
@@ -14,31 +12,22 @@ const prefilledEventForm = ({ id: requestId, title, area, day }) =>
 
 export const RequestActions = ({ request }) => {
   const { t } = useTranslation('requests');
-  const [isDeclining, setDeclining] = useState(false);
-  const decline = useAction(declineListingRequest, t('declined'));
-  const close = () => setDeclining(false);
-
   return (
     <>
       <Button small variant="secondary" to={prefilledEventForm(request)}>
         {t('list')}
       </Button>{' '}
-      <Button small variant="plain" onClick={() => setDeclining(true)}>
-        {t('decline')}
-      </Button>
-      {isDeclining && (
-        <ConfirmDialog
-          title={t('declineTitle')}
-          confirmLabel={t('decline')}
-          busy={decline.isPending}
-          onConfirm={() => decline.mutate(request.id, { onSettled: close })}
-          onClose={close}
-        >
-          <p className="multiline">
-            {t('declineBody', { title: request.title })}
-          </p>
-        </ConfirmDialog>
-      )}
+      <ConfirmButton
+        label={t('decline')}
+        title={t('declineTitle')}
+        confirmLabel={t('decline')}
+        doneText={t('declined')}
+        onConfirm={() => declineListingRequest(request.id)}
+      >
+        <p className="multiline">
+          {t('declineBody', { title: request.title })}
+        </p>
+      </ConfirmButton>
     </>
   );
 };
