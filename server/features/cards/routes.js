@@ -1,12 +1,11 @@
 import { DAY } from '@genchi/domain/time';
 import { nullable, shape, text } from '../../platform/schemas.js';
-import { confirmCardSetup, presentCard, startCardSetup } from './saveCard.js';
+import { cardSchema, presentCard } from './cardView.js';
+import { confirmCardSetup, startCardSetup } from './saveCard.js';
 import { webhookRoute } from './webhook.js';
 
 // Thieves try stolen numbers on any form that saves a card. Nobody honest needs more tries.
 export const SETUPS_PER_DAY = 15;
-
-const card = shape({ brand: text, last4: text });
 
 export const routes = (app, services) => {
   const { publishableKey } = services.payments;
@@ -20,7 +19,7 @@ export const routes = (app, services) => {
       schema: {
         summary: 'The saved card, as its brand and last four digits',
         response: {
-          200: shape({ card: nullable(card), publishableKey: text }),
+          200: shape({ card: nullable(cardSchema), publishableKey: text }),
         },
       },
     },
@@ -57,7 +56,7 @@ export const routes = (app, services) => {
         body: shape({ setupToken: { ...text, pattern: '^\\w{1,255}$' } }, [
           'setupToken',
         ]),
-        response: { 200: shape({ card }) },
+        response: { 200: shape({ card: cardSchema }) },
       },
     },
     async ({ user, body }) => ({

@@ -1,16 +1,15 @@
 import { Refusal } from '@genchi/domain/errors';
 import { inTransaction } from '../../platform/database.js';
 import { announceChange } from '../../platform/live.js';
+import { lockOwnAccount } from '../safety/accountLocks.js';
 import { noteCardFingerprint } from '../safety/identities.js';
+import { presentCard } from './cardView.js';
 
 const askProvider = ({ log }, call) =>
   call.catch(err => {
     log.warn({ err }, 'card provider did not answer');
     throw new Refusal('card_provider_unavailable');
   });
-
-export const presentCard = ({ cardBrand, cardLast4 }) =>
-  cardLast4 && { brand: cardBrand, last4: cardLast4 };
 
 const readCustomerId = async ({ db }, userId) =>
   (
@@ -42,14 +41,7 @@ export const startCardSetup = async (services, userId) => {
 
 const adoptCard = (services, userId, card) =>
   inTransaction(services, async tx => {
-    const account = await tx.db.one(
-      `SELECT card_brand, card_last4 FROM users
-       WHERE id = $1 AND status <> 'deleted' FOR NO KEY UPDATE`,
-      [userId],
-    );
-    if (!account) {
-      throw new Refusal('unauthorized');
-    }
+    const account = await lockOwnAccount(tx, userId);
     const isNew = await tx.db.run(
       'INSERT INTO saved_cards (card_id, user_id) VALUES ($1, $2) ON CONFLICT DO NOTHING',
       [card.id, userId],

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { foldText } from '@genchi/domain/fold';
 
 /** Equal for two spellings of one show; different for its matinée and its evening. */
-export const listingKey = ({ title, venueName, area, startsAt }) =>
+const listingKey = ({ title, venueName, area, startsAt }) =>
   hash(
     'sha256',
     JSON.stringify([

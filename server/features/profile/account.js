@@ -13,6 +13,7 @@ import {
   shape,
   text,
 } from '../../platform/schemas.js';
+import { cardSchema, presentCard } from '../cards/cardView.js';
 
 const LAST_SIGN_UP_STEP = 4;
 
@@ -35,7 +36,7 @@ export const accountSchema = shape({
   language: choice(LANGUAGES),
   preferences: preferencesSchema,
   cardRegistered: boolean,
-  card: nullable(shape({ brand: text, last4: text })),
+  card: nullable(cardSchema),
   status: choice(['active', 'warned', 'suspended']),
   role: choice(['member', 'operator']),
   signupStep: integer,
@@ -61,10 +62,7 @@ export const presentAccount = account => ({
     artistNotices: account.artistNotices,
   },
   cardRegistered: account.cardLast4 !== null,
-  card: account.cardLast4 && {
-    brand: account.cardBrand,
-    last4: account.cardLast4,
-  },
+  card: presentCard(account),
   signupStep: LAST_SIGN_UP_STEP,
   createdAt: account.signedUpAt,
 });

@@ -2,6 +2,7 @@ import { Refusal } from '@genchi/domain/errors';
 import { AVATAR } from '@genchi/domain/limits';
 import sharp from 'sharp';
 import { inTransaction } from '../../platform/database.js';
+import { lockOwnAccount } from '../safety/accountLocks.js';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
@@ -38,14 +39,7 @@ export const removeAvatar = ({ db }, userId) =>
 export const replaceAvatar = async (services, userId, photo) => {
   const image = await toAvatar(photo);
   return inTransaction(services, async tx => {
-    if (
-      !(await tx.db.run(
-        "SELECT FROM users WHERE id = $1 AND status <> 'deleted' FOR NO KEY UPDATE",
-        [userId],
-      ))
-    ) {
-      throw new Refusal('unauthorized');
-    }
+    await lockOwnAccount(tx, userId);
     await removeAvatar(tx, userId);
     const { id } = await tx.db.one(
       'INSERT INTO avatars (user_id, image) VALUES ($1, $2) RETURNING id',
