@@ -8,8 +8,11 @@ export const fetchDiscovery = signal => api.get('/discovery', { signal });
 export const suggestArtists = (q, signal) =>
   api.get('/artists', { params: { q }, signal });
 
-export const fetchEvent = (eventId, signal) =>
-  api.get(`/events/${eventId}`, { signal });
+/** An event with the first page of its groups. */
+export const eventQuery = eventId => ({
+  queryKey: ['event', eventId],
+  queryFn: ({ signal }) => api.get(`/events/${eventId}`, { signal }),
+});
 
 export const fetchEventGroups = (eventId, params, signal) =>
   api.get(`/events/${eventId}/groups`, { params, signal });

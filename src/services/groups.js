@@ -2,8 +2,10 @@ import { api } from './api';
 
 const keyed = key => ({ headers: { 'Idempotency-Key': key } });
 
-export const fetchGroup = (groupId, signal) =>
-  api.get(`/groups/${groupId}`, { signal });
+export const groupQuery = groupId => ({
+  queryKey: ['group', groupId],
+  queryFn: ({ signal }) => api.get(`/groups/${groupId}`, { signal }),
+});
 
 export const fetchMyGroups = ({ when, cursor, signal }) =>
   api.get('/me/groups', { params: { when, cursor }, signal });

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '../../../components/common';
 import { useAction } from '../../../hooks/useAction';
-import { setWatching } from '../../../services/events';
+import { eventQuery, setWatching } from '../../../services/events';
 import { queryClient } from '../../../services/queryClient';
-import { eventKey } from '../hooks/useEvent';
 
 export const WatchButton = ({ event }) => {
   const { t } = useTranslation('events');
   const watch = useAction(isWatching => setWatching(event.id, isWatching), {
     onSuccess: (_, isWatching) =>
-      queryClient.setQueryData(eventKey(event.id), kept => ({
+      queryClient.setQueryData(eventQuery(event.id).queryKey, kept => ({
         ...kept,
         isWatching,
       })),

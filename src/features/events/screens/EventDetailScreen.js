@@ -1,6 +1,7 @@
 import { isLive, startProblem } from '@genchi/domain/groups';
 import { SECOND } from '@genchi/domain/time';
 import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +19,13 @@ import { SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/useNow';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useWording } from '../../../hooks/useWording';
+import { eventQuery } from '../../../services/events';
 import { GroupCard } from '../../groups/components/GroupCard';
 import { EventAction } from '../components/EventAction';
 import { EventHero } from '../components/EventHero';
 import { PartFilter } from '../components/PartFilter';
 import { ShareButton } from '../components/ShareButton';
 import { WatchButton } from '../components/WatchButton';
-import { useEvent } from '../hooks/useEvent';
 import { useEventGroups } from '../hooks/useEventGroups';
 
 // Only a group's members and watchers hear of it over the socket.
@@ -49,13 +50,14 @@ export const EventDetailScreen = ({ route, navigation }) => {
   const { errorText } = useWording();
   const now = useNow();
   const [part, setPart] = useState(null);
-  const eventQuery = useEvent(route.params.eventId, {
+  const detail = useQuery({
+    ...eventQuery(route.params.eventId),
     refetchInterval: useIsFocused() && NEW_GROUPS_CHECK,
   });
-  const groups = useEventGroups(eventQuery, part);
-  useRefetchOnFocus(eventQuery);
+  const groups = useEventGroups(detail, part);
+  useRefetchOnFocus(detail);
 
-  const event = hasContent(eventQuery) ? eventQuery.data : null;
+  const event = hasContent(detail) ? detail.data : null;
   const closedBecause = event && startProblem(event, now);
   const ownGroup = event?.groups.find(group => group.isMember && isLive(group));
   const hasGroups = event?.groups.length > 0;

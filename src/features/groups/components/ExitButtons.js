@@ -11,7 +11,7 @@ import { cancelGroup, leaveGroup } from '../../../services/groups';
 import { serverNow } from '../../../store/useClockStore';
 import { askToConfirm } from '../../../store/useDialogStore';
 import { showError, showToast } from '../../../store/useToastStore';
-import { keepGroup, refreshGroups } from '../hooks/useGroup';
+import { keepGroup, refreshGroups } from '../groupCache';
 
 // A refusal usually means that the group has changed since it was drawn.
 const onError = error => {

@@ -8,7 +8,7 @@ import {
   completeReservation,
 } from '../../../services/groups';
 import { askForPushOnce } from '../../../services/push';
-import { keepGroup, refreshGroups } from './useGroup';
+import { keepGroup, refreshGroups } from '../groupCache';
 
 // Being told to slow down says nothing about an earlier try whose reply was lost.
 const isFinalAnswer = ({ code }) =>

@@ -11,20 +11,16 @@ import {
 } from '../../../components/common';
 import { GUTTER, SPACING } from '../../../constants/theme';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { fetchMyGroups } from '../../../services/groups';
 import { useChannelSummaries } from '../../chat/hooks/useChannelSummaries';
 import { NoticesButton } from '../../notices/components/NoticesButton';
 import { MyGroupCard } from '../components/MyGroupCard';
-import { MY_GROUPS_KEY } from '../hooks/useGroup';
+import { myGroupsQuery } from '../groupCache';
 
 export const MyGroupsScreen = ({ navigation }) => {
   const { t } = useTranslation('groups');
   const [when, setWhen] = useState('upcoming');
   const channels = useChannelSummaries();
-  const query = usePagedQuery({
-    queryKey: [...MY_GROUPS_KEY, when],
-    fetchPage: page => fetchMyGroups({ when, ...page }),
-  });
+  const query = usePagedQuery(myGroupsQuery(when));
   const isUpcoming = when === 'upcoming';
   const findEvent = {
     title: t('mine.find'),

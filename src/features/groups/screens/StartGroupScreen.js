@@ -2,6 +2,7 @@ import { isLive, startGroupInput, startProblem } from '@genchi/domain/groups';
 import { GROUP_SIZE } from '@genchi/domain/limits';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +11,11 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useNow } from '../../../hooks/useNow';
 import { useOnline } from '../../../hooks/useOnline';
 import { useWording } from '../../../hooks/useWording';
+import { eventQuery } from '../../../services/events';
 import { startGroup } from '../../../services/groups';
 import { showToast } from '../../../store/useToastStore';
 import { showErrorIn } from '../../../utils/forms';
 import { EventSummaryRow } from '../../events/components/EventSummaryRow';
-import { useEvent } from '../../events/hooks/useEvent';
 import { FeeConfirmation } from '../components/FeeConfirmation';
 import { PlanFields } from '../components/PlanFields';
 import { WhenLoaded } from '../components/WhenLoaded';
@@ -99,7 +100,7 @@ const StartGroup = ({ event }) => {
 
 export const StartGroupScreen = ({ route }) => {
   const { t } = useTranslation('groups');
-  const query = useEvent(route.params.eventId);
+  const query = useQuery(eventQuery(route.params.eventId));
   return (
     <WhenLoaded query={query} title={t('start.title')}>
       {event => <StartGroup event={event} />}
