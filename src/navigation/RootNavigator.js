@@ -8,6 +8,8 @@ import { SplashScreen } from '../features/onboarding/screens/SplashScreen';
 import { prefetchSearch } from '../features/search/searchQueries';
 import { signUpRoutes } from '../features/sign-up/routes';
 import { accountQuery } from '../services/account';
+import { queryClient } from '../services/queryClient';
+import { useLinkStore } from '../store/useLinkStore';
 import { useSessionStore } from '../store/useSessionStore';
 import { MainNavigator } from './MainNavigator';
 import { StackNavigator } from './StackNavigator';
@@ -15,14 +17,26 @@ import { StackNavigator } from './StackNavigator';
 const SIGNED_OUT_ROUTES = [...onboardingRoutes, ...authRoutes, ...legalRoutes];
 const SIGN_UP_ROUTES = [...signUpRoutes, ...legalRoutes];
 
-const SessionNavigator = () => {
-  const account = useQuery(accountQuery);
-  const hasNothingSaved = account.data === undefined;
+/** No screen draws until the account is known, so what the first ones read is asked for alongside it. */
+const usePrefetchFirstScreens = isAwaitingAccount => {
+  const destination = useLinkStore(link => link.destination);
+
   useEffect(() => {
-    if (hasNothingSaved) {
+    if (isAwaitingAccount && destination) {
+      queryClient.prefetchQuery(destination.query);
+    }
+  }, [isAwaitingAccount, destination]);
+
+  useEffect(() => {
+    if (isAwaitingAccount) {
       prefetchSearch();
     }
-  }, [hasNothingSaved]);
+  }, [isAwaitingAccount]);
+};
+
+const SessionNavigator = () => {
+  const account = useQuery(accountQuery);
+  usePrefetchFirstScreens(account.data === undefined);
 
   if (account.data) {
     return <MainNavigator />;
