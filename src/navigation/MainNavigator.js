@@ -10,11 +10,11 @@ import { paymentRoutes } from '../features/payments/routes';
 import { useLanguageSync } from '../features/profile/hooks/useLanguageSync';
 import { profileRoutes } from '../features/profile/routes';
 import { ReportSheet } from '../features/safety/components/ReportSheet';
-import { SanctionGate } from '../features/safety/components/SanctionGate';
 import { safetyRoutes } from '../features/safety/routes';
 import { discardDraft } from '../features/sign-up/store/useSignUpStore';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useLinkStore } from '../store/useLinkStore';
+import { SanctionGate } from './SanctionGate';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 

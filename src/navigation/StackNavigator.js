@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Layer } from '../components/common';
 
 const Stack = createNativeStackNavigator();
 
@@ -19,10 +21,14 @@ export const StackNavigator = ({ routes }) => {
   }, [navigation, start]);
 
   return (
-    <Stack.Navigator screenOptions={OWN_HEADERS}>
-      {routes.map(route => (
-        <Stack.Screen key={route.name} {...route} />
-      ))}
-    </Stack.Navigator>
+    <Layer style={styles.fill}>
+      <Stack.Navigator screenOptions={OWN_HEADERS}>
+        {routes.map(route => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </Layer>
   );
 };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

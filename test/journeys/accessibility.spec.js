@@ -1,4 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
+import { signUp } from '../support/people.js';
+import { press, tab } from './account/steps.js';
 import { expect, test } from './support/fixtures.js';
 import { inEachTheme, loadScenes } from './support/scenes.js';
 
@@ -53,3 +55,32 @@ for (const { name, stage } of await loadScenes()) {
     expect(await findSmallTargets(phone), 'small touch targets').toEqual([]);
   });
 }
+
+test('the screen behind a sheet or a dialog can be neither read nor focused', async ({
+  server,
+  openPhone,
+  t,
+}) => {
+  const phone = await openPhone({ member: await signUp(server) });
+  await tab(phone, 'Profile').click();
+  const behind = phone.locator('[role=tab]').first();
+  const takesFocus = () =>
+    behind.evaluate(element => {
+      element.focus();
+      return document.activeElement === element;
+    });
+
+  for (const [opener, closer] of [
+    ['profile:language.title', 'common:close'],
+    ['profile:signOut.action', 'common:cancel'],
+  ]) {
+    await phone.text(t(opener)).click();
+    await expect(phone.getByRole('dialog')).toBeVisible();
+    await expect(phone.getByRole('tab')).toHaveCount(0);
+    expect(await takesFocus()).toBe(false);
+
+    await press(phone, closer);
+    await expect(phone.getByRole('tab')).toHaveCount(3);
+    expect(await takesFocus()).toBe(true);
+  }
+});

@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { Button, Portal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlay } from '../../../src/store/useOverlayStore.js';
 import { useWords } from './useWords.js';
 
 export const ProviderSheet = ({
@@ -18,6 +19,7 @@ export const ProviderSheet = ({
   const words = useWords();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useOverlay(true);
   return (
     <Portal>
       <KeyboardAvoidingView

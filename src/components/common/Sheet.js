@@ -10,8 +10,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { makeStyles } from '../../hooks/useTheme';
+import { useOverlay } from '../../store/useOverlayStore';
 import { GroundContext } from './GroundContext';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 const STAY_OPEN = 0;
@@ -35,6 +37,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
   const presented = useRef(false);
   const latestOnClose = useRef(onClose);
 
+  const overlayId = useOverlay(visible);
   useBackButton(visible, onClose);
 
   useEffect(() => {
@@ -94,10 +97,12 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
+        <Layer
+          overlayId={overlayId}
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={() => onClose()}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.m }]}
         >
           <View style={styles.top}>
@@ -113,7 +118,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
             />
           </View>
           <GroundContext value="surface">{children}</GroundContext>
-        </View>
+        </Layer>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -16,6 +16,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Input } from './Input';
+export { Layer } from './Layer';
 export { ListRow } from './ListRow';
 export { PagedList } from './PagedList';
 export { PickerField } from './PickerField';

@@ -1,6 +1,9 @@
 import { useImperativeHandle, useState } from 'react';
+import { Portal } from 'react-native-paper';
 
-/** The library's own mock shows its content even while closed. */
+export const BottomSheetModalProvider = Portal.Host;
+
+/** The library's own mock shows its content even while closed, and inside the screen instead of over it. */
 export const BottomSheetModal = ({ ref, onDismiss, children }) => {
   const [presented, setPresented] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -10,5 +13,5 @@ export const BottomSheetModal = ({ ref, onDismiss, children }) => {
       onDismiss();
     },
   }));
-  return presented ? children : null;
+  return presented ? <Portal>{children}</Portal> : null;
 };

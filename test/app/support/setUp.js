@@ -18,7 +18,7 @@ jest.mock('socket.io-client', () => ({
 }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
-  BottomSheetModal: require('./BottomSheetModal').BottomSheetModal,
+  ...require('./BottomSheetModal'),
 }));
 
 require('react-native-reanimated').setUpTests();

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Modal } from 'react-native';
-import { useMe } from '../../../hooks/useMe';
-import { StackNavigator } from '../../../navigation/StackNavigator';
-import { legalRoutes } from '../../legal/routes';
-import { PaymentHistoryScreen } from '../../payments/screens/PaymentHistoryScreen';
-import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
-import { SuspensionScreen } from '../screens/SuspensionScreen';
-import { WarningScreen } from '../screens/WarningScreen';
+import { legalRoutes } from '../features/legal/routes';
+import { PaymentHistoryScreen } from '../features/payments/screens/PaymentHistoryScreen';
+import { DeleteAccountScreen } from '../features/safety/screens/DeleteAccountScreen';
+import { SuspensionScreen } from '../features/safety/screens/SuspensionScreen';
+import { WarningScreen } from '../features/safety/screens/WarningScreen';
+import { useMe } from '../hooks/useMe';
+import { useOverlay } from '../store/useOverlayStore';
+import { StackNavigator } from './StackNavigator';
 
 const SUSPENDED_ROUTES = [
   { name: 'Suspension', component: SuspensionScreen },
@@ -19,13 +20,15 @@ const SUSPENDED_ROUTES = [
 export const SanctionGate = ({ children }) => {
   const { t } = useTranslation('safety');
   const { status } = useMe();
+  const isWarned = status === 'warned';
+  useOverlay(isWarned);
   if (status === 'suspended') {
     return <StackNavigator routes={SUSPENDED_ROUTES} />;
   }
   return (
     <>
       {children}
-      {status === 'warned' && (
+      {isWarned && (
         <Modal
           statusBarTranslucent
           navigationBarTranslucent
