@@ -53,12 +53,22 @@ const fromProfile = (rowKey, awaitedKey) => async stage => {
   return phone;
 };
 
+const welcomeSlide =
+  position =>
+  async ({ openPhone }) => {
+    const phone = await openPhone();
+    await phone.getByRole('tab').nth(position - 1).click();
+    return phone;
+  };
+
 export const scenes = {
   welcome: async ({ openPhone, t }) => {
     const phone = await openPhone();
     await phone.button(t('onboarding:start')).waitFor();
     return phone;
   },
+  'welcome-2': welcomeSlide(2),
+  'welcome-3': welcomeSlide(3),
   email: async ({ openPhone }) => {
     const phone = await openPhone();
     await press(phone, 'onboarding:start');
@@ -96,6 +106,12 @@ export const scenes = {
     const phone = await openPhone({ member: members[0] });
     await phone.getByRole('button', { name: t('notices:title') }).click();
     await phone.text(t('notices:new')).first().waitFor();
+    return phone;
+  },
+  'notices-empty': async ({ server, openPhone, t }) => {
+    const phone = await openPhone({ member: await signUp(server) });
+    await press(phone, 'notices:title');
+    await phone.text(t('notices:empty.title')).waitFor();
     return phone;
   },
   'edit-profile': fromProfile('profile:edit.title', 'profile:edit.fixed'),

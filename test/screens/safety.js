@@ -88,6 +88,13 @@ export const scenes = {
     return phone;
   },
 
+  'blocked-empty': async ({ server, openPhone, t }) => {
+    const phone = await openPhone({ member: await signUp(server) });
+    await openSetting(phone, 'profile:blockedUsers');
+    await phone.text(t('safety:blocked.none')).waitFor();
+    return phone;
+  },
+
   warning: sanctioned('warn'),
 
   suspension: sanctioned('suspend'),

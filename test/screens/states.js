@@ -13,6 +13,15 @@ const openHistory = async ({ server, openPhone }, upset) => {
 const answering = reply => phone => phone.route('**/me/payments*', reply);
 
 export const scenes = {
+  splash: async ({ server, openPhone, t }) => {
+    const phone = await openPhone({
+      member: await signUp(server),
+      beforeLaunch: page => page.route('**/me', () => {}),
+    });
+    await phone.getByLabel(t('loading')).waitFor();
+    return phone;
+  },
+
   loading: async stage => {
     const phone = await openHistory(
       stage,
@@ -32,6 +41,16 @@ export const scenes = {
       answering(route => route.fulfill({ status: 429, json })),
     );
     await phone.button(stage.t('retry')).waitFor();
+    return phone;
+  },
+
+  crash: async stage => {
+    const json = { items: [{ id: 'without-its-fields' }], nextCursor: null };
+    const phone = await openHistory(
+      stage,
+      answering(route => route.fulfill({ json })),
+    );
+    await phone.button(stage.t('crash.restart')).waitFor();
     return phone;
   },
 

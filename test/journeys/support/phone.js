@@ -22,6 +22,7 @@ export const launchPhone = async (
     width = 390,
     timezone = 'Asia/Tokyo',
     link,
+    beforeLaunch,
   },
 ) => {
   const page = await openPage({
@@ -31,6 +32,7 @@ export const launchPhone = async (
     colorScheme,
     storageState: member && storedAt(server.url, tokenKey(PHONE), member.token),
   });
+  await beforeLaunch?.(page);
   const query = new URLSearchParams({ phone: PHONE, ...(link && { link }) });
   await page.goto(`/preview/phone.html?${query}`);
 
