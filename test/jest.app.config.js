@@ -20,6 +20,11 @@ const asPlatform = platform => ({
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { '\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
+  // A real timer, such as the pause in typing or the cache's next write, could fire outside act() or outlive its file.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['queueMicrotask', 'nextTick'],
+  },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

@@ -6,8 +6,6 @@ import { tap } from './support/gestures';
 import { listedEvent } from './support/listedEvent';
 import { renderScreen } from './support/render';
 
-jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
-
 const openEvent = async (overrides, replies) => {
   const rendered = await renderScreen(EventDetailScreen, {
     params: { eventId: 'Night' },

@@ -3,9 +3,6 @@ import { App } from '../../../App';
 import { createWorld, setDeviceLanguage } from './render';
 import { scriptServer } from './scriptedServer';
 
-// The navigator and Paper set state from timers, which the testing library can then advance inside act().
-jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] });
-
 /** Starts the whole app, as a phone would. */
 export const renderApp = async ({
   world = createWorld(),
