@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { makeStyles } from '../../hooks/useTheme';
+import { confirmDiscard } from '../../store/useDialogStore';
 import { useOverlay } from '../../store/useOverlayStore';
 import { GroundContext } from './GroundContext';
 import { IconButton } from './IconButton';
@@ -27,21 +28,27 @@ const Handle = () => <View style={useStyles().handle} />;
 
 /**
  * The one bottom sheet, as tall as its content. `onClose` asks the owner to set `visible` false.
- * `locked` stops it being swiped away, so that `onClose` can decline or ask first.
+ * With `hasUnsavedInput` it asks before closing. That, or `locked`, stops it being swiped away.
  */
-export const Sheet = ({ visible, onClose, title, locked, children }) => {
+export const Sheet = ({ visible, onClose, title, hasUnsavedInput, locked, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modal = useRef(null);
   const presented = useRef(false);
-  const latestOnClose = useRef(onClose);
+
+  const close = async () => {
+    if (!hasUnsavedInput || (await confirmDiscard())) {
+      onClose();
+    }
+  };
+  const latestClose = useRef(close);
 
   const overlayId = useOverlay(visible);
-  useBackButton(visible, onClose);
+  useBackButton(visible, close);
 
   useEffect(() => {
-    latestOnClose.current = onClose;
+    latestClose.current = close;
   });
 
   useEffect(() => {
@@ -58,7 +65,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
   const handleDismiss = () => {
     if (presented.current) {
       presented.current = false;
-      latestOnClose.current();
+      latestClose.current();
     }
   };
 
@@ -70,7 +77,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
         disappearsOnIndex={-1}
         opacity={1}
         pressBehavior={STAY_OPEN}
-        onPress={() => latestOnClose.current()}
+        onPress={() => latestClose.current()}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -85,7 +92,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
       ref={modal}
       stackBehavior="push"
       topInset={insets.top + SPACING.l}
-      enablePanDownToClose={!locked}
+      enablePanDownToClose={!locked && !hasUnsavedInput}
       enableContentPanningGesture={false}
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
@@ -102,7 +109,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={() => onClose()}
+          onAccessibilityEscape={close}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.m }]}
         >
           <View style={styles.top}>
@@ -114,7 +121,7 @@ export const Sheet = ({ visible, onClose, title, locked, children }) => {
               icon="close"
               color="secondary"
               label={t('close')}
-              onPress={() => onClose()}
+              onPress={close}
             />
           </View>
           <GroundContext value="surface">{children}</GroundContext>

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, Input, Sheet, Text } from '../../../components/common';
 import { useMe } from '../../../hooks/useMe';
 import { useOnline } from '../../../hooks/useOnline';
-import { confirmDiscard } from '../../../store/useDialogStore';
 import { showErrorIn } from '../../../utils/forms';
 import { useMeetupChange } from '../hooks/useMeetupChange';
 
@@ -41,17 +40,11 @@ const LineSheet = ({
     }
   }, [visible]);
 
-  const close = async () => {
-    if (!isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  };
-
   return (
     <Sheet
       visible={visible}
-      locked={isDirty}
-      onClose={close}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
       title={t(`${field}.title`)}
     >
       <Text variant="small" color="secondary">

@@ -8,7 +8,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useOnline } from '../../../hooks/useOnline';
 import { refreshTopics } from '../../../services/queryClient';
 import { sendReport } from '../../../services/safety';
-import { confirmDiscard } from '../../../store/useDialogStore';
 import { showErrorIn } from '../../../utils/forms';
 import {
   closeSheet,
@@ -49,21 +48,13 @@ export const ReportSheet = () => {
     },
   );
 
-  const close = () => {
-    if (hasDetails) {
-      confirmDiscard().then(agreed => agreed && closeSheet());
-    } else {
-      closeSheet();
-    }
-  };
-
   return (
     <>
       <Sheet
         visible={open === 'report'}
         title={t(`report.title.${subject}`)}
-        locked={hasDetails}
-        onClose={close}
+        hasUnsavedInput={hasDetails}
+        onClose={closeSheet}
       >
         {target && <ReportFields control={form.control} target={target} />}
         <Button
