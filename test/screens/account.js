@@ -57,7 +57,10 @@ const welcomeSlide =
   position =>
   async ({ openPhone }) => {
     const phone = await openPhone();
-    await phone.getByRole('tab').nth(position - 1).click();
+    await phone
+      .getByRole('tab')
+      .nth(position - 1)
+      .click();
     return phone;
   };
 

@@ -30,7 +30,14 @@ const Handle = () => <View style={useStyles().handle} />;
  * The one bottom sheet, as tall as its content. `onClose` asks the owner to set `visible` false.
  * With `hasUnsavedInput` it asks before closing. That, or `locked`, stops it being swiped away.
  */
-export const Sheet = ({ visible, onClose, title, hasUnsavedInput, locked, children }) => {
+export const Sheet = ({
+  visible,
+  onClose,
+  title,
+  hasUnsavedInput,
+  locked,
+  children,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
