@@ -1,4 +1,9 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { SpeechBubble } from '../../../src/features/chat/components/SpeechBubble';
 import { useChatSync } from '../../../src/features/chat/hooks/useChatSync';
 import { GroupChatScreen } from '../../../src/features/chat/screens/GroupChatScreen';
@@ -38,7 +43,10 @@ const openChat = async (
       'GET /groups/g1/meetup': meetup(state),
     },
   });
-  await screen.findAllByTestId('message-row');
+  // The list draws its newest row first, and the others a moment later.
+  await waitFor(() =>
+    expect(screen.getAllByTestId('message-row')).toHaveLength(messages.length),
+  );
   return phone;
 };
 
