@@ -2,7 +2,8 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { LOGO } from './logoShapes';
 import { useSvgId } from './useSvgId';
 
-export const Logo = ({ size }) => {
+/** `bare` leaves out the tile, for a ground that is already the gradient. */
+export const Logo = ({ size, bare }) => {
   const [id, paint] = useSvgId();
   return (
     <Svg
@@ -17,12 +18,14 @@ export const Logo = ({ size }) => {
           <Stop offset="1" stopColor={LOGO.gradient[1]} />
         </LinearGradient>
       </Defs>
-      <Rect
-        width={LOGO.size}
-        height={LOGO.size}
-        rx={LOGO.cornerRadius}
-        fill={paint}
-      />
+      {!bare && (
+        <Rect
+          width={LOGO.size}
+          height={LOGO.size}
+          rx={LOGO.cornerRadius}
+          fill={paint}
+        />
+      )}
       {LOGO.strokes.map(({ d, width, opacity }) => (
         <Path
           key={width}

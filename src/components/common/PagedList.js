@@ -30,6 +30,8 @@ export const PagedList = ({
   const refreshControl = useRefreshControl(query.refetch);
   const { hasNextPage, isFetching, isFetchingNextPage, isError } = query;
   const loaded = hasContent(query);
+  const rows = loaded ? (items ?? query.data.items) : [];
+  const isBlank = rows.length === 0 && !header;
 
   const loadMore = async () => {
     // Asking for a page during a refresh would cancel the refresh.
@@ -53,13 +55,13 @@ export const PagedList = ({
         />
       )}
       <FlashList
-        data={loaded ? (items ?? query.data.items) : []}
+        data={rows}
         keyExtractor={idOf}
         refreshControl={refreshControl}
         onEndReached={hasNextPage ? loadMore : undefined}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isBlank && styles.blank]}
         ItemSeparatorComponent={Gap}
         ListHeaderComponent={header}
         ListEmptyComponent={
@@ -86,6 +88,8 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.s,
     paddingBottom: SPACING.l,
   },
+  // Gives an empty or failed state the whole page to centre itself in.
+  blank: { flexGrow: 1 },
   gap: { height: 12 },
   more: { padding: SPACING.m },
 });

@@ -2,7 +2,7 @@ export const notices = {
   title: 'Notices',
   new: 'New',
   empty: {
-    title: 'Nothing yet',
+    title: 'No notices yet',
     message: 'Join a group, and news about it will arrive here.',
   },
 };

@@ -6,11 +6,11 @@ export const onboarding = {
     },
     gather: {
       title: 'Small groups of {{min}} to {{max}}',
-      text: 'Meet before, after or for the whole event. ¥{{fee}} per event, with no monthly fee.',
+      text: 'Meet before, after or for the whole event.\n¥{{fee}} per event, with no monthly fee.',
     },
     meet: {
       title: 'Meet there, part there',
-      text: 'Arrange it in the group chat, enjoy the day together and head home. No strings.',
+      text: 'Arrange it in the group chat, enjoy the day together and head home.',
     },
   },
   start: 'Continue with email',

@@ -48,7 +48,7 @@ export const safety = {
   blocked: {
     lead: "You and these members are hidden from each other, and can't join each other's groups.",
     none: "You haven't blocked anyone",
-    how: 'To block someone, tap their picture in a group or chat.',
+    how: 'To block someone, tap their picture\nin a group or chat.',
   },
   unblock: {
     action: 'Unblock',

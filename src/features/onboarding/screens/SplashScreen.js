@@ -14,7 +14,7 @@ export const SplashScreen = () => {
     >
       <Gradient />
       <View>
-        <Logo size={112} />
+        <Logo bare size={112} />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import {
   ListRow,
   PagedList,
   Screen,
+  Section,
   Skeleton,
   Text,
 } from '../../../components/common';
@@ -41,23 +42,25 @@ const BlockedRow = ({ person }) => {
   };
 
   return (
-    <ListRow
-      left={<Avatar person={person} size={48} />}
-      title={name}
-      subtitle={dateText(person.blockedAt, 'fullDate')}
-      style={styles.row}
-      right={
-        <Button
-          compact
-          variant="secondary"
-          title={t('unblock.action')}
-          aria-label={t('unblock.label', { name })}
-          busy={unblock.busy && unblock.input === person.id}
-          disabled={!online}
-          onPress={askToUnblock}
-        />
-      }
-    />
+    <Section>
+      <ListRow
+        left={<Avatar person={person} size={40} />}
+        title={name}
+        subtitle={dateText(person.blockedAt, 'fullDate')}
+        style={styles.row}
+        right={
+          <Button
+            compact
+            variant="secondary"
+            title={t('unblock.action')}
+            aria-label={t('unblock.label', { name })}
+            busy={unblock.busy && unblock.input === person.id}
+            disabled={!online}
+            onPress={askToUnblock}
+          />
+        }
+      />
+    </Section>
   );
 };
 
@@ -67,11 +70,14 @@ export const BlockedUsersScreen = () => {
   const { t } = useTranslation('safety');
   const query = usePagedQuery(blocksQuery);
   return (
-    <Screen header={<Header title={t('profile:blockedUsers')} />}>
+    <Screen
+      ground="grouped"
+      header={<Header title={t('profile:blockedUsers')} />}
+    >
       <PagedList
         query={query}
         renderItem={renderRow}
-        skeleton={<Skeleton height={58} />}
+        skeleton={<Skeleton height={66} />}
         header={
           query.data?.items.length > 0 ? (
             <Text variant="small" color="secondary" style={styles.lead}>
@@ -93,5 +99,5 @@ export const BlockedUsersScreen = () => {
 
 const styles = StyleSheet.create({
   lead: { marginBottom: SPACING.m },
-  row: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
+  row: { paddingHorizontal: 12 },
 });
