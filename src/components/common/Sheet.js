@@ -44,8 +44,10 @@ export const Sheet = ({
   const modal = useRef(null);
   const presented = useRef(false);
 
-  const close = async () => {
-    if (!hasUnsavedInput || (await confirmDiscard())) {
+  const close = () => {
+    if (hasUnsavedInput) {
+      confirmDiscard().then(agreed => agreed && onClose());
+    } else {
       onClose();
     }
   };
