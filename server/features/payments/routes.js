@@ -18,6 +18,7 @@ import {
   shape,
   text,
 } from '../../platform/schemas.js';
+import { recordReading } from '../patrol/oversight.js';
 import {
   listMemberPayments,
   listOwnPayments,
@@ -89,8 +90,14 @@ export const routes = (app, services) => {
         response: { 200: pageOf(operatorPayment) },
       },
     },
-    request =>
-      listMemberPayments(services, request.params.id, request.query.cursor),
+    async ({ user, params, query }) => {
+      await recordReading(services, {
+        operatorId: user.id,
+        userId: params.id,
+        action: 'read_payments',
+      });
+      return listMemberPayments(services, params.id, query.cursor);
+    },
   );
 
   const operatorAction = (name, summary, act) =>

@@ -209,6 +209,7 @@ test('every read and action is in the audit log, and a refused action is not', a
     'users?q=fan',
     member,
     `${member}/history`,
+    `${member}/payments`,
     `${member}/reports`,
     `reports/${filed.id}`,
   ]) {
@@ -224,6 +225,7 @@ test('every read and action is in the audit log, and a refused action is not', a
     'look_up_members',
     'read_member',
     'read_history',
+    'read_payments',
     'read_reports',
     'read_reports',
     'warn',

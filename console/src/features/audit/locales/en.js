@@ -27,6 +27,7 @@ export default {
     read_reports: 'Read reports',
     read_member: 'Viewed a member',
     read_history: "Read a member's history",
+    read_payments: "Read a member's payments",
     look_up_members: 'Looked up members',
     add_refused_word: 'Added a refused word',
     remove_refused_word: 'Removed a refused word',

@@ -27,6 +27,7 @@ export default {
     read_reports: '通報の内容を閲覧',
     read_member: 'メンバー情報を閲覧',
     read_history: '対応履歴を閲覧',
+    read_payments: '支払い履歴を閲覧',
     look_up_members: 'メンバーを検索',
     add_refused_word: 'NGワードを追加',
     remove_refused_word: 'NGワードを削除',
