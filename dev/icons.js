@@ -41,7 +41,7 @@ const PICTURES = {
     ground() + mark,
     1024,
   ).removeAlpha(),
-  [`${IOS}/LaunchLogo.imageset/logo.png`]: draw(logo, 336),
+  [`${IOS}/LaunchLogo.imageset/logo.png`]: draw(mark, 336),
   [`${IOS}/LaunchGround.imageset/ground.png`]: draw(
     ground({ diagonal: false }),
     336,
