@@ -1,6 +1,7 @@
 /** Settings for a server that runs on stand-ins. */
 export const devSettings = overrides => ({
   databaseConnections: 10,
+  runsJobs: true,
   hashSecret: 'for development only: this is no secret',
   mailFrom: 'Genchi <no-reply@genchi.test>',
   company: {

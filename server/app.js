@@ -19,10 +19,12 @@ export const buildApp = async ({
 }) => {
   const app = await createHttpServer({ settings, clock, logStream });
   const { log } = app;
-  const pool = createPool(settings.databaseUrl, {
-    size: settings.databaseConnections,
-    log,
-  });
+  const openPool = () =>
+    createPool(settings.databaseUrl, {
+      size: settings.databaseConnections,
+      log,
+    });
+  const [pool, transactionPool] = [openPool(), openPool()];
   const sockets = createSocketServer(app.server, { settings, log });
   const services = {
     settings,
@@ -30,7 +32,7 @@ export const buildApp = async ({
     payments,
     clock,
     log,
-    db: createDatabase(pool),
+    db: createDatabase(pool, transactionPool),
     io: sockets.io,
     noticeKinds: fromEveryFeature('noticeKinds'),
   };
@@ -48,14 +50,16 @@ export const buildApp = async ({
   });
 
   let stopJobs;
-  app.addHook('onReady', async () => {
-    stopJobs = await startJobs(services, FEATURES);
-  });
+  if (settings.runsJobs) {
+    app.addHook('onReady', async () => {
+      stopJobs = await startJobs(services, FEATURES);
+    });
+  }
   app.addHook('preClose', async () => sockets.dropClients());
   app.addHook('onClose', async () => {
     await stopJobs?.();
     await sockets.close();
-    await pool.end();
+    await Promise.all([pool.end(), transactionPool.end()]);
   });
   return app;
 };

@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import { array, number, object, string, ValidationError } from 'yup';
+import { array, boolean, number, object, string, ValidationError } from 'yup';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const MIN_SECRET_LENGTH = 32;
@@ -93,6 +93,7 @@ const ENVIRONMENT = object({
     entries => entries.every(isAddressOrRange),
   ),
   DATABASE_CONNECTIONS: wholeNumber(200).default(10),
+  RUN_JOBS: boolean().typeError('must be true or false').default(true),
   METRICS_HOST: string().default('127.0.0.1'),
   METRICS_PORT: wholeNumber(65535),
   LOG_LEVEL: string()
@@ -128,6 +129,7 @@ export const readSettings = environment => {
   return {
     databaseUrl: variables.DATABASE_URL,
     databaseConnections: variables.DATABASE_CONNECTIONS,
+    runsJobs: variables.RUN_JOBS,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     hashSecret: variables.HASH_SECRET,
     smtpUrl: variables.SMTP_URL,

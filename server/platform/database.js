@@ -94,16 +94,19 @@ const queriesOn = connection => {
   };
 };
 
-export const createDatabase = pool => {
+/** Transactions may wait on locks, so a server gives them a pool of their own and reads never queue behind them. */
+export const createDatabase = (pool, transactionPool = pool) => {
   const queries = queriesOn(pool);
   const { lookUp, countUnanswered } = createLookUps(queries);
   return {
     ...queries,
     lookUp,
     /** How many callers are waiting for a connection or for a shared look-up. */
-    countWaiting: () => pool.waitingCount + countUnanswered(),
+    countWaiting: () =>
+      pool.waitingCount + transactionPool.waitingCount + countUnanswered(),
     afterCommit: effect => effect(),
     pool,
+    transactionPool,
   };
 };
 
@@ -112,11 +115,11 @@ export const createDatabase = pool => {
  * Mail and payments are left out, so that nothing slow runs while locks are held.
  */
 export const inTransaction = async (services, work) => {
-  if (!services.db.pool) {
+  if (!services.db.transactionPool) {
     return work(services);
   }
   const { db, mailer, payments, ...rest } = services;
-  const client = await db.pool.connect();
+  const client = await db.transactionPool.connect();
   const effects = [];
   let result;
   try {

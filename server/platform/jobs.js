@@ -8,9 +8,12 @@ const QUEUE_CONNECTIONS = CONCURRENT_JOBS;
 const EVERY_MINUTE = '* * * * *';
 const EVERY_HOUR = '17 * * * *';
 
+/** Lower runs first. Sweeps and jobs that name no priority come before them all. */
+export const PRIORITY = { money: 5, mail: 10, later: 20 };
+
 /**
  * Adds one durable job per payload. Inside a transaction they commit or roll back with it.
- * `keyOf` names a job, so that adding it again replaces the waiting one. Lower priorities run first.
+ * `keyOf` names a job, so that adding it again replaces the waiting one.
  */
 export const addJobs = ({ db }, task, payloads, { keyOf, priority = 0 } = {}) =>
   db.run(

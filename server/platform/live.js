@@ -5,11 +5,18 @@ export const sessionRoom = sessionId => `session:${sessionId}`;
 
 const unrelayed = new WeakMap();
 
+// A broadcast encodes its payload even when it reaches nobody, as most do on any one process.
 const emitHere = (io, { payload, audiences }) => {
+  const { rooms: socketsIn } = io.sockets.adapter;
   const served = [];
   for (const { event, rooms } of audiences) {
-    io.local.to(rooms).except(served).emit(event, payload);
-    served.push(...rooms);
+    const socketIds = rooms
+      .flatMap(room => [...(socketsIn.get(room) ?? [])])
+      .filter(socketId => !served.includes(socketId));
+    if (socketIds.length > 0) {
+      io.local.to(socketIds).emit(event, payload);
+      served.push(...socketIds);
+    }
   }
 };
 

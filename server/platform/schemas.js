@@ -27,6 +27,10 @@ export const shape = (properties, required = []) => ({
 });
 
 export const idParams = shape({ id }, ['id']);
+export const retryHeaders = {
+  type: 'object',
+  properties: { 'idempotency-key': { type: 'string', maxLength: 255 } },
+};
 export const cursor = { type: 'string', maxLength: 400 };
 export const pageQuery = shape({ cursor });
 export const pageOf = (item, extra) =>

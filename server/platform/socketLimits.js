@@ -5,7 +5,7 @@ import { Refusal } from '@genchi/domain/errors';
 export const SOCKET_LIMITS = {
   packetBytes: 64 * 1024,
   packetsPerWindow: 300,
-  charactersPerWindow: 1_000_000,
+  charactersPerWindow: 250_000,
   windowMs: 10_000,
   waitingEvents: 100,
   unsentPackets: 500,

@@ -25,10 +25,11 @@ test('the unfilled example names every setting that is needed', () => {
   );
 });
 
-test('by default the server listens on loopback, trusts no proxy and serves no metrics', () => {
+test('by default the server listens on loopback, trusts no proxy, runs jobs and serves no metrics', () => {
   expect(readSettings(productionEnvironment())).toMatchObject({
     host: '127.0.0.1',
     trustedProxies: [],
+    runsJobs: true,
     metrics: { port: undefined },
   });
 });
@@ -43,6 +44,7 @@ test('proxies may be separated by commas or spaces', () => {
 test.each([
   ['HASH_SECRET', 'hunter2'],
   ['HASH_SECRET', 'x'.repeat(64)],
+  ['RUN_JOBS', 'hunter2'],
   ['PUBLIC_URL', 'http://genchi.example'],
   ['SMTP_URL', 'smtp://user:hunter2@mail.example:587'],
   ['STRIPE_SECRET_KEY', 'pk_test_hunter2'],

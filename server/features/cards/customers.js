@@ -1,12 +1,10 @@
-import { addJobs } from '../../platform/jobs.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
 import { hasUnsettledPayments } from '../payments/ledger.js';
-
-const AFTER_URGENT_WORK = 10;
 
 const queueClearOuts = (services, members) =>
   addJobs(services, 'clear_out_cards', members, {
     keyOf: ({ userId }) => `clear_out_cards:${userId}`,
-    priority: AFTER_URGENT_WORK,
+    priority: PRIORITY.later,
   });
 
 /** On deletion: forgets the card now, and has the provider forget the member once their payments have settled. */

@@ -1,7 +1,7 @@
 import { HOUR } from '@genchi/domain/time';
 import { inTransaction } from '../../platform/database.js';
-import { addJobs } from '../../platform/jobs.js';
-import { eventDetails, NEWS_PRIORITY, tellMembers } from './tellMembers.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
+import { eventDetails, tellMembers } from './tellMembers.js';
 import { tourKey } from './tours.js';
 
 // An artist's dates that are listed in one sitting are one tour, whatever their titles.
@@ -10,7 +10,7 @@ const ONE_SITTING = 3 * HOUR;
 /** Has fans told of any tour that these new listings begin. */
 export const announceListings = (services, eventIds) =>
   addJobs(services, 'announce_tours', [{ eventIds }], {
-    priority: NEWS_PRIORITY,
+    priority: PRIORITY.later,
   });
 
 const readUpcomingDates = ({ db, clock }, eventIds) =>

@@ -9,7 +9,7 @@ import {
   shape,
   text,
 } from '../../platform/schemas.js';
-import { groupSchema } from '../groups/groupViews.js';
+import { groupSchema } from '../groups/schemas.js';
 import { listedEventSchema } from '../search/eventViews.js';
 import { createEventDetailReader } from './eventDetail.js';
 import { requestRoutes } from './requestRoutes.js';

@@ -1,11 +1,8 @@
 import { inTransaction } from '../../platform/database.js';
-import { addJobs } from '../../platform/jobs.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
 import { notify } from '../notices/notify.js';
 
 const MEMBERS_PER_JOB = 200;
-
-/** News waits behind payments and the mail about them. */
-export const NEWS_PRIORITY = 20;
 
 export const eventDetails = ({ id, title, venueName, startsAt }) => ({
   eventId: id,
@@ -30,7 +27,7 @@ export const tellMembers = (services, userIds, kind, details) =>
         details,
       }),
     ),
-    { priority: NEWS_PRIORITY },
+    { priority: PRIORITY.later },
   );
 
 export const deliverNews = (services, { userIds, kind, details }) =>

@@ -1,7 +1,6 @@
-import { addJobs } from '../../platform/jobs.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
 import { emitTo, userRoom } from '../../platform/live.js';
 
-const AFTER_PAYMENTS_AND_MAIL = 20;
 const TOPICS = ['group', 'myGroups', 'event', 'meetup', 'payments'];
 
 export const WATCH_ROOM_PREFIX = 'group:';
@@ -18,5 +17,5 @@ export const announceToSeats = (services, groupId, seats) =>
 /** Has the event's watchers told of a group, once its starter has a seat. */
 export const announceNewGroup = (services, groupId) =>
   addJobs(services, 'tell_watchers', [{ groupId }], {
-    priority: AFTER_PAYMENTS_AND_MAIL,
+    priority: PRIORITY.later,
   });

@@ -8,8 +8,6 @@ import {
 import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
-export { groupSchema } from './schemas.js';
-
 // In every query here, $1 is the viewer.
 
 export const IS_VISIBLE =

@@ -6,6 +6,7 @@ import {
   integer,
   noContent,
   nullable,
+  retryHeaders,
   shape,
   text,
 } from '../../platform/schemas.js';
@@ -15,7 +16,7 @@ import {
   giveUpReservation,
   requestSeat,
 } from './joining.js';
-import { challengeSchema, groupSchema, retryHeaders } from './schemas.js';
+import { challengeSchema, groupSchema } from './schemas.js';
 
 const config = { rateLimit: { max: 60, windowMs: 5 * MINUTE } };
 

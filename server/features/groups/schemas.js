@@ -58,8 +58,3 @@ export const challengeSchema = shape({
   actionToken: text,
   publishableKey: text,
 });
-
-export const retryHeaders = {
-  type: 'object',
-  properties: { 'idempotency-key': { type: 'string', maxLength: 255 } },
-};

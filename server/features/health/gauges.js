@@ -20,7 +20,7 @@ export const gauges = {
   },
   database_queue: {
     help: 'Queries in this process that are waiting for a connection',
-    read: ({ db }) => db.pool.waitingCount,
+    read: ({ db }) => db.countWaiting(),
   },
   sockets: {
     help: 'Sockets connected to this process',

@@ -11,11 +11,11 @@ import {
   instant,
   integer,
   pageOf,
+  retryHeaders,
   shape,
   text,
 } from '../../platform/schemas.js';
 import { countEventImpact } from '../groups/eventChanges.js';
-import { retryHeaders } from '../groups/schemas.js';
 import { searchListings } from '../search/searchEvents.js';
 import { addListing, copyListing } from './addListings.js';
 import { cancelListing, editListing } from './changeListing.js';

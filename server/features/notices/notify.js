@@ -1,9 +1,6 @@
-import { addJobs } from '../../platform/jobs.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
 import { emitTo, userRoom } from '../../platform/live.js';
 import { presentNotice } from './wording.js';
-
-// Money moves before mail does.
-const MAIL_PRIORITY = 10;
 
 /**
  * Puts a notice in each member's inbox and open apps, and mails it if its kind says so:
@@ -37,7 +34,7 @@ export const notify = async (services, userIds, kind, details = {}) => {
       services,
       'mail_notice',
       mailed.map(notice => ({ noticeId: notice.id })),
-      { priority: MAIL_PRIORITY },
+      { priority: PRIORITY.mail },
     );
   }
 };

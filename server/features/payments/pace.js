@@ -17,6 +17,7 @@ export const timeAnswer = async call => {
 
 /** Whether a member would notice waiting for one more call. A single late answer does not count. */
 export const isProviderSlow = () =>
+  latestAnswerTimes.length === ANSWERS_REMEMBERED &&
   latestAnswerTimes.every(ms => ms > SLOW_ANSWER_MS);
 
 /**

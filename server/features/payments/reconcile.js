@@ -1,5 +1,5 @@
 import { DAY } from '@genchi/domain/time';
-import { addJobs } from '../../platform/jobs.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
 import { id as idSchema } from '../../platform/schemas.js';
 import { agreesWith } from './intents.js';
 import { settleLater } from './settle.js';
@@ -10,7 +10,6 @@ export const DISPUTABLE = 180 * DAY;
 
 // A job that runs for minutes is taken for abandoned, and started again.
 const INTENTS_PER_JOB = 500;
-const AFTER_OTHER_WORK = 20;
 
 const PAYMENT_ID = new RegExp(idSchema.pattern);
 
@@ -101,7 +100,7 @@ export const reconcileBatch = async (services, batch) => {
   if (hasMore) {
     const rest = { createdSince, createdBefore: reached, afterId };
     await addJobs(services, 'reconcile_batch', [rest], {
-      priority: AFTER_OTHER_WORK,
+      priority: PRIORITY.later,
     });
   }
 };

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND } from '@genchi/domain/time';
-import { addJobs } from '../../platform/jobs.js';
+import { addJobs, PRIORITY } from '../../platform/jobs.js';
 import { checkPayment, recordAnswer } from './answers.js';
 import { placeHold } from './holds.js';
 import { readPayment } from './ledger.js';
@@ -10,8 +10,6 @@ import { chaseFailedCharge, renewLapsedHold } from './unpaidFees.js';
 const LONGEST_REPLY_DELAY = 2 * SECOND;
 const STUCK_AFTER = HOUR;
 const STUCK_REST = 15 * MINUTE;
-// After the sweeps, and before mail.
-const JOB_PRIORITY = 5;
 
 /** One for each value of `payments.next_step`. Each gives the payment to go on with, if any. */
 const STEPS = {
@@ -56,7 +54,7 @@ export const settleLater = async (services, paymentIds) => {
       [...new Set(paymentIds)].sort().map(paymentId => ({ paymentId })),
       {
         keyOf: ({ paymentId }) => `settle_payment:${paymentId}`,
-        priority: JOB_PRIORITY,
+        priority: PRIORITY.money,
       },
     );
   }

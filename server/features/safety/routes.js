@@ -11,10 +11,10 @@ import {
   pageQuery,
   person,
   serial,
+  retryHeaders,
   shape,
   text,
 } from '../../platform/schemas.js';
-import { retryHeaders } from '../groups/schemas.js';
 import { block, listBlocks, listSharedSeats, unblock } from './blocks.js';
 import { readMemberCard } from './memberCard.js';
 import { fileReport } from './reports.js';

@@ -40,6 +40,30 @@ test.each([
   },
 );
 
+test('reads are answered while more joins wait for a lock than there are connections', async () => {
+  const { event, group, members } = await formGroup(server, { size: 1 });
+  const { databaseConnections } = server.services.settings;
+  const joiners = await Promise.all(
+    Array.from({ length: databaseConnections + 2 }, () => signUp(server)),
+  );
+  let joining;
+
+  await inTransaction(server.services, async ({ db }) => {
+    await db.run('SELECT FROM events WHERE id = $1 FOR NO KEY UPDATE', [
+      event.id,
+    ]);
+    joining = Promise.all(joiners.map(joiner => join(joiner, group)));
+    await eventually(() =>
+      expect(server.db.transactionPool.waitingCount).toBe(3),
+    );
+    expect((await members[0].must.get('/me/groups')).items).toMatchObject([
+      { memberCount: 1 },
+    ]);
+  });
+
+  expect((await joining).filter(reply => reply.status === 200)).toHaveLength(5);
+});
+
 test('with a slow provider, a seat is given once its fee is held, and the charges follow', async () => {
   const { group, members } = await formGroup(server, { size: 1 });
   const joiners = await Promise.all(
