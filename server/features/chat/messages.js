@@ -1,10 +1,11 @@
 import { wordSystemMessage } from '@genchi/domain/chat';
+import { isoTime } from '../../platform/isoTime.js';
 import { emitToAudiences, userRoom } from '../../platform/live.js';
 
 /** What presentMessage() takes, named so that a row reads the same inside JSON. */
 export const MESSAGE_COLUMNS = `
   messages.id, messages.seq, messages.user_id AS "userId", messages.text,
-  to_char(messages.sent_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "sentAt",
+  ${isoTime('messages.sent_at')} AS "sentAt",
   CASE WHEN messages.kind = 'system' THEN json_build_object(
     'kind', messages.system_kind, 'userId', messages.user_id, 'values', messages.system_values)
   END AS system`;

@@ -1,4 +1,5 @@
 import { DAY } from '@genchi/domain/time';
+import { isoTime } from '../../platform/isoTime.js';
 import { announceChange } from '../../platform/live.js';
 import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
@@ -8,7 +9,7 @@ const NOTICE_RETENTION = 90 * DAY;
 
 const INBOX = sharedSelect(
   ['uuid', 'bigint'],
-  `SELECT id, kind, details, created_at, read_at,
+  `SELECT id, kind, details, ${isoTime('created_at')} AS created_at, ${isoTime('read_at')} AS read_at,
      (SELECT count(*) FROM notices WHERE user_id = $1 AND read_at IS NULL) AS unread_count
    FROM notices WHERE user_id = $1 AND id < $2 ORDER BY id DESC LIMIT ${PAGE_SIZE + 1}`,
   PAGES_AT_ONCE,

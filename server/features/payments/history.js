@@ -1,10 +1,12 @@
 import { PAYMENT_MOVES } from '@genchi/domain/payments';
+import { isoTime } from '../../platform/isoTime.js';
 import { PAGES_AT_ONCE, sharedSelect } from '../../platform/lookUps.js';
 import { PAGE_SIZE, readCursor, toPage } from '../../platform/paging.js';
 
 const paymentsWith = (...columns) => `
   SELECT payments.id, user_id, event_id, group_id, amount_yen, state, reason, next_step, refund,
-    provider_intent_id, payments.created_at, updated_at, ${['title, venue_name, starts_at', ...columns]}
+    provider_intent_id, ${isoTime('payments.created_at')} AS created_at, ${isoTime('updated_at')} AS updated_at,
+    ${['title, venue_name', `${isoTime('starts_at')} AS starts_at`, ...columns]}
   FROM payments LEFT JOIN events ON events.id = event_id`;
 
 const FOR_MEMBER = paymentsWith();
