@@ -7,6 +7,8 @@ const STATEMENT_TIMEOUT_MS = 12_000;
 const LOCK_TIMEOUT_MS = 5000;
 const SILENCE_TIMEOUT_MS = 30_000;
 
+// A new connection has to plan every statement again, just when a spike needs it.
+const IDLE_TIMEOUT_MS = 600_000;
 const TEXT_ARRAY = 1009;
 
 const SESSION_SETTINGS = [
@@ -31,6 +33,7 @@ export const createPool = (databaseUrl, { size, log }) => {
     connectionString: databaseUrl,
     max: size,
     keepAlive: true,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,

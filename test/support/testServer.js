@@ -4,15 +4,23 @@ import { drainJobs, settle } from '../../dev/settle.js';
 import { startStandInServer } from '../../dev/standInServer.js';
 import { createClient } from './client.js';
 
+// Several servers run at once, and PostgreSQL allows 100 connections unless told otherwise.
+const CONNECTIONS = 5;
+
 export const newDatabaseUrl = () =>
   siblingDatabaseUrl(`genchi_test_${randomBytes(6).toString('hex')}`);
 
 /** A server on a database of its own, which closing it drops. */
 export const startTestServer = async ({
   databaseUrl = newDatabaseUrl(),
+  settings,
   ...options
 } = {}) => {
-  const server = await startStandInServer({ databaseUrl, ...options });
+  const server = await startStandInServer({
+    databaseUrl,
+    settings: { databaseConnections: CONNECTIONS, ...settings },
+    ...options,
+  });
   return {
     ...server,
     databaseUrl,
