@@ -19,20 +19,28 @@ const eventGroupsAfter = ({ part, rank, meetAt, id }) => `(
       AND part = coalesce(${part}, part) AND id IS DISTINCT FROM (${seatAt('$2')}) AND ${IS_VISIBLE}
     ORDER BY list_rank, meet_at, id LIMIT ${PAGE_SIZE + 1})) groups`;
 
-// All that an onlooker's view of a group is made from: its row, its members' rows, and which of its moments
-// have passed. A row's xmin changes with every write to it. The view of someone with a place is their own.
-const GROUP_VERSION = `
-  CASE WHEN NOT EXISTS (${seatAt('$2')}) AND NOT EXISTS (${reservationAt('$2')}) THEN hashtextextended(concat_ws(' ',
-    groups.id, written_by, deadline_at <= $3, joins_close_at <= $3, ARRAY(
-      SELECT (SELECT xmin FROM users WHERE users.id = user_id) FROM memberships
-      WHERE group_id = groups.id AND state = 'joined' ORDER BY join_order)), 0) END`;
+// The view of someone with a place at the event is theirs alone.
+const IS_ONLOOKER = `NOT EXISTS (${seatAt('$2')}) AND NOT EXISTS (${reservationAt('$2')})`;
+
+// All that an onlooker's view of a group is made from: its row, its members' rows, and which of
+// its moments have passed. A row's xmin changes with every write to it.
+const GROUP_VERSION = `hashtextextended(concat_ws(' ',
+  groups.id, written_by, deadline_at <= $3, joins_close_at <= $3, ARRAY(
+    SELECT (SELECT xmin FROM users WHERE users.id = user_id) FROM memberships
+    WHERE group_id = groups.id AND state = 'joined' ORDER BY join_order)), 0)`;
+
+const FIRST_PAGE = eventGroupsAfter({
+  part: 'NULL',
+  rank: 0,
+  meetAt: 'NULL',
+  id: 'NULL',
+});
 
 /** Onlookers who get the same value get the same first page. It is null for anyone else, and for no groups. */
-export const FIRST_PAGE_VERSION = `(
-  SELECT sum(${GROUP_VERSION}) FROM ${eventGroupsAfter({ part: 'NULL', rank: 0, meetAt: 'NULL', id: 'NULL' })})`;
+export const FIRST_PAGE_VERSION = `(SELECT sum(${GROUP_VERSION}) FROM ${FIRST_PAGE} WHERE ${IS_ONLOOKER})`;
 
 const EVENT_GROUPS = `
-  SELECT ${groupColumns('$2')}, sum(${GROUP_VERSION}) OVER () AS page_version
+  SELECT ${groupColumns('$2')}, sum(${GROUP_VERSION}) FILTER (WHERE ${IS_ONLOOKER}) OVER () AS page_version
   FROM ${eventGroupsAfter({ part: '$4', rank: '$5', meetAt: '$6', id: '$7' })}
   LEFT JOIN ${MY_SEAT} AND mine.event_id = $2 AND NOT mine.group_cancelled
   ORDER BY is_own DESC, list_rank, meet_at, groups.id`;

@@ -19,7 +19,7 @@ export const gauges = {
     read: countJobs('last_error IS NOT NULL'),
   },
   database_queue: {
-    help: 'Queries in this process that are waiting for a connection',
+    help: 'Queries in this process that are waiting for a connection or a shared look-up',
     read: ({ db }) => db.countWaiting(),
   },
   sockets: {
