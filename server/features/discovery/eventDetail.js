@@ -40,6 +40,7 @@ export const createEventDetailReader = services => {
     const { items, nextCursor, version } = await listEventGroups(services, {
       viewerId,
       eventId,
+      withVersion: true,
     });
     const body = Buffer.from(
       serialize({ ...event, groups: items, groupsCursor: nextCursor }),

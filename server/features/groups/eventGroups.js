@@ -40,7 +40,7 @@ const FIRST_PAGE = eventGroupsAfter({
 export const FIRST_PAGE_VERSION = `(SELECT sum(${GROUP_VERSION}) FROM ${FIRST_PAGE} WHERE ${IS_ONLOOKER})`;
 
 const EVENT_GROUPS = `
-  SELECT ${groupColumns('$2')}, sum(${GROUP_VERSION}) FILTER (WHERE ${IS_ONLOOKER}) OVER () AS page_version
+  SELECT ${groupColumns('$2')}, sum(${GROUP_VERSION}) FILTER (WHERE $8 AND ${IS_ONLOOKER}) OVER () AS page_version
   FROM ${eventGroupsAfter({ part: '$4', rank: '$5', meetAt: '$6', id: '$7' })}
   LEFT JOIN ${MY_SEAT} AND mine.event_id = $2 AND NOT mine.group_cancelled
   ORDER BY is_own DESC, list_rank, meet_at, groups.id`;
@@ -48,7 +48,7 @@ const EVENT_GROUPS = `
 /** The viewer's own group first, then those closest to confirming. Cancelled groups are left out. */
 export const listEventGroups = async (
   { db, clock },
-  { viewerId, eventId, part, cursor },
+  { viewerId, eventId, part, cursor, withVersion = false },
 ) => {
   const [rank, meetAt, id] = readCursor(cursor, ['integer', 'instant', 'id']);
   const now = clock.now();
@@ -60,6 +60,7 @@ export const listEventGroups = async (
     rank ?? 0,
     meetAt,
     id,
+    withVersion,
   ]);
   return {
     ...toPage(presentGroups(rows, now), group => [
