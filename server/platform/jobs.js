@@ -9,7 +9,7 @@ const EVERY_MINUTE = '* * * * *';
 const EVERY_HOUR = '17 * * * *';
 
 /** Lower runs first. Sweeps and jobs that name no priority come before them all. */
-export const PRIORITY = { money: 5, mail: 10, later: 20 };
+export const PRIORITY = { money: 5, soon: 10, later: 20 };
 
 /**
  * Adds one durable job per payload. Inside a transaction they commit or roll back with it.

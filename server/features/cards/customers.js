@@ -4,7 +4,7 @@ import { hasUnsettledPayments } from '../payments/ledger.js';
 const queueClearOuts = (services, members) =>
   addJobs(services, 'clear_out_cards', members, {
     keyOf: ({ userId }) => `clear_out_cards:${userId}`,
-    priority: PRIORITY.later,
+    priority: PRIORITY.soon,
   });
 
 /** On deletion: forgets the card now, and has the provider forget the member once their payments have settled. */

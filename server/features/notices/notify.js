@@ -34,7 +34,7 @@ export const notify = async (services, userIds, kind, details = {}) => {
       services,
       'mail_notice',
       mailed.map(notice => ({ noticeId: notice.id })),
-      { priority: PRIORITY.mail },
+      { priority: PRIORITY.soon },
     );
   }
 };
