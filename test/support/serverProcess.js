@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { DATABASE_CONNECTIONS } from './testServer.js';
 
 const ENTRY = fileURLToPath(new URL('./serverProcessMain.js', import.meta.url));
 
@@ -17,7 +18,11 @@ export const startServerProcess = async (
     port,
     providerLatencyMs,
     clockOffsetMs: clock.now() - Date.now(),
-    settings: { smtpUrl: mailbox.smtpUrl, databaseConnections: 5, ...settings },
+    settings: {
+      smtpUrl: mailbox.smtpUrl,
+      databaseConnections: DATABASE_CONNECTIONS,
+      ...settings,
+    },
   };
   const child = fork(ENTRY, [JSON.stringify(options)], { execArgv: [] });
   const exited = once(child, 'exit');

@@ -5,7 +5,7 @@ import { startStandInServer } from '../../dev/standInServer.js';
 import { createClient } from './client.js';
 
 // Several servers run at once, and PostgreSQL allows 100 connections unless told otherwise.
-const CONNECTIONS = 5;
+export const DATABASE_CONNECTIONS = 5;
 
 export const newDatabaseUrl = () =>
   siblingDatabaseUrl(`genchi_test_${randomBytes(6).toString('hex')}`);
@@ -18,7 +18,7 @@ export const startTestServer = async ({
 } = {}) => {
   const server = await startStandInServer({
     databaseUrl,
-    settings: { databaseConnections: CONNECTIONS, ...settings },
+    settings: { databaseConnections: DATABASE_CONNECTIONS, ...settings },
     ...options,
   });
   return {
